@@ -1,0 +1,1 @@
+export const backupPart = { backup: {} } as const;

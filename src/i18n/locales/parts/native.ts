@@ -1,0 +1,1 @@
+export const nativePart = { watch: {}, native: {} } as const;

@@ -1,0 +1,1 @@
+export const widgetsPart = { widgets: {} } as const;
