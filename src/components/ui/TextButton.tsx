@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@/theme/colors';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  tone?: Tone;
+}
+
+export function TextButton({ label, onPress, tone = 'accent' }: TextButtonProps): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.button}>
+      <Text color={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', maxWidth: '100%' },
+  label: { fontWeight: '500' },
+});
