@@ -1,0 +1,25 @@
+html {
+  color-scheme: light dark;
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}
+
+html[data-appearance='light'] {
+  color-scheme: light;
+}
+
+html[data-appearance='dark'] {
+  color-scheme: dark;
+}
+
+/* react-native-web sets its own font stack on every text element. */
+body * {
+  font-family: Inter, sans-serif !important;
+  scrollbar-width: none;
+}
+
+/* A phone draws no focus ring around a text field. */
+input:not([type='checkbox']),
+textarea {
+  outline: none;
+}
