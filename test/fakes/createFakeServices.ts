@@ -95,6 +95,6 @@ export type FakeServices = ReturnType<typeof createDefaultFakes>;
 export function createFakeServices<Overrides extends Partial<Services> = object>(
   overrides?: Overrides,
 ) {
-  const services = { ...createDefaultFakes(), ...overrides };
+  const services: object = { ...createDefaultFakes(), ...overrides };
   return services as Omit<FakeServices, keyof Overrides> & Overrides;
 }
