@@ -5,7 +5,7 @@ import { normalizeLink } from './link';
 
 /** A URL ends at whitespace, a quotation mark, CJK or typographic punctuation, or an emoji. */
 const URL_PATTERN =
-  /https?:\/\/[^\s<>"«»\u2000-\u2bff\u3000-\u3004\u3008-\u303f\ud83c-\ud83e\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]+/gi;
+  /https?:\/\/[^\s<>"«»\u2000-\u200f\u2014\u201c-\u2bff\u3000-\u3004\u3008-\u303f\ud83c-\ud83e\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]+/gi;
 /** CJK prose has no spaces, so it can directly follow an ASCII final segment: `/p/1をチェック`. */
 const ADJOINING_PROSE_PATTERN =
   /([/=#][\w%+.~-]*\w[!?,]*)[\u3041-\u9fff\uac00-\ud7af](?:[^/=.]|\.(?!\w))*$/;
@@ -38,9 +38,14 @@ function truncateAtUnmatchedBracket(url: string): string {
   return url;
 }
 
-function trimUrl(candidate: string): string {
-  const url = truncateAtUnmatchedBracket(candidate).replace(ADJOINING_PROSE_PATTERN, '$1');
-  return trimEnd(url, SENTENCE_PUNCTUATION);
+/** A candidate that is the whole text is a copied address, so its CJK ending is not prose. */
+function trimUrl(candidate: string, text: string): string {
+  const url = truncateAtUnmatchedBracket(candidate);
+  const isWholeText = candidate === text.trim();
+  return trimEnd(
+    isWholeText ? url : url.replace(ADJOINING_PROSE_PATTERN, '$1'),
+    SENTENCE_PUNCTUATION,
+  );
 }
 
 /** Joins the text on both sides of a removed URL, without the punctuation that delimited it. */
@@ -51,7 +56,8 @@ function joinSurroundingText(prefix: string, suffix: string): string {
     isEnclosed ? suffix.slice(1) : suffix,
     TITLE_SEPARATORS + SENTENCE_TERMINATORS,
   );
-  return `${head} ${tail}`.trim();
+  const separator = /^[)\]）」』】》]/.test(tail) ? '' : ' ';
+  return (head + separator + tail).trim();
 }
 
 function removeUrls(text: string): string {
@@ -64,7 +70,7 @@ function removeUrls(text: string): string {
  */
 export function splitCapturedText(text: string): { title: string; link: string } | null {
   for (const match of text.matchAll(URL_PATTERN)) {
-    const url = trimUrl(match[0]);
+    const url = trimUrl(match[0], text);
     const link = normalizeLink(url);
     if (link === null) continue;
 
