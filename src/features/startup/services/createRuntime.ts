@@ -1,12 +1,14 @@
 import noop from 'lodash/noop';
 
 import type { Services } from '@/device/interfaces/Services';
+import { createDailyBackupListener } from '@/features/backup/services/createDailyBackupListener';
 import { createImageCleanupListener } from '@/features/images/services/createImageCleanupListener';
 import { DRAFT_DIRECTORY } from '@/features/images/services/imagePaths';
 import {
   createReminderScheduler,
   type ReminderScheduler,
 } from '@/features/reminders/services/createReminderScheduler';
+import { createSnapshotListener } from '@/features/widgets/services/createSnapshotListener';
 import { getDeviceCurrency } from '@/i18n/resolveLocale';
 import { type AppStore, createAppStore } from '@/store/createAppStore';
 
@@ -28,6 +30,8 @@ export function createRuntime(services: Services): Runtime {
   });
   const reminders = createReminderScheduler(services, store);
   store.addSaveListener(createImageCleanupListener(services.documentFiles));
+  store.addSaveListener(createSnapshotListener(services));
+  store.addSaveListener(createDailyBackupListener(services));
   system.addForegroundListener(store.notifySaveListeners);
 
   // A process that ended with the editor open left its drafts behind.
