@@ -1,0 +1,145 @@
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
+
+import type { WidgetWish } from '../createWidgetContent';
+import type { JarShape, ShapeJar } from './createShapeJar';
+import type { Font, LayoutProps, WidgetGlobals } from './widgetRuntime';
+
+export function renderBoardWidget(
+  props: LayoutProps,
+  environment: WidgetEnvironment,
+): ReactElement {
+  'widget';
+  const ui = globalThis as unknown as WidgetGlobals;
+  const { HStack, Image, Link, ProgressView, Rectangle, Spacer, Text, VStack, ZStack } = ui;
+  if (!props.styles) return <Spacer modifiers={[ui.containerBackground('clear', 'widget')]} />;
+
+  const { widgetRenderingMode = 'fullColor', colorScheme = 'light' } = environment;
+  const style = props.styles[widgetRenderingMode === 'fullColor' ? colorScheme : 'tinted'];
+  const { colors, jars } = style;
+  const { wishes, emptyState } = props;
+
+  function renderShape(shape: JarShape, index: number): ReactElement {
+    const { kind, width, height, cornerRadius } = shape;
+    const strokeStyle = { lineWidth: shape.strokeWidth };
+    return (
+      <Rectangle
+        key={index}
+        modifiers={[
+          ui.foregroundStyle(shape.fill),
+          ui.frame({ width, height: shape.fillHeight }),
+          ui.frame({ width, height, alignment: 'bottom' }),
+          ui.clipShape(kind, cornerRadius),
+          ui.strokeBorder({ content: shape.stroke, style: strokeStyle, shape: kind, cornerRadius }),
+          ui.opacity(shape.opacity),
+          ui.rotationEffect(shape.degrees),
+          ui.offset({ x: shape.x, y: shape.y }),
+        ]}
+      />
+    );
+  }
+
+  function renderJar(jar?: ShapeJar): ReactElement | null {
+    if (!jar) return null;
+    const { width, height, shapes } = jar;
+    return <ZStack modifiers={[ui.frame({ width, height })]}>{shapes.map(renderShape)}</ZStack>;
+  }
+
+  function renderText(text: string, font: Font, color: string, lineCount: number): ReactElement {
+    const modifiers = [ui.font(font), ui.foregroundStyle(color), ui.lineLimit(lineCount)];
+    return <Text modifiers={modifiers}>{text}</Text>;
+  }
+
+  function renderCover({ photo }: WidgetWish, index: number): ReactElement {
+    const photoModifiers = [ui.resizable(), ui.widgetAccentedRenderingMode('fullColor')];
+    return (
+      <ZStack
+        modifiers={[
+          ui.frame({ width: 38, height: 38 }),
+          ui.background(photo.status === 'none' ? colors.accentTint : colors.surfaceMuted),
+          ui.clipShape('roundedRectangle', 10),
+        ]}
+      >
+        {photo.status === 'available' && <Image uiImage={photo.uri} modifiers={photoModifiers} />}
+        {photo.status === 'missing' && (
+          <Image systemName="photo" size={16} color={colors.textSecondary} />
+        )}
+        {photo.status === 'none' && renderJar(jars[index])}
+      </ZStack>
+    );
+  }
+
+  function renderProgress(wish: WidgetWish): ReactElement {
+    if (!wish.hasTarget) return renderText(wish.percentText, { size: 11 }, colors.textSecondary, 1);
+    return (
+      <ProgressView
+        value={wish.percent / 100}
+        modifiers={[
+          ui.progressViewStyle('linear'),
+          ui.tint(wish.isComplete ? colors.success : colors.accent),
+          ui.scaleEffect({ x: 1, y: 1.5 }),
+          ui.padding({ top: 5, bottom: 2 }),
+        ]}
+      />
+    );
+  }
+
+  function renderRow(wish: WidgetWish, index: number): ReactElement {
+    const titleFont: Font = { size: 13, weight: 'semibold' };
+    return (
+      <Link
+        key={wish.url}
+        destination={wish.url}
+        modifiers={[ui.accessibilityLabel(wish.accessibilityLabel)]}
+      >
+        <HStack spacing={10} modifiers={[ui.frame({ maxHeight: 56 })]}>
+          {renderCover(wish, index)}
+          <VStack alignment="leading" spacing={1}>
+            <HStack spacing={0}>
+              {renderText(wish.title, titleFont, colors.text, 1)}
+              <Spacer minLength={8} />
+              <HStack spacing={7} modifiers={[ui.layoutPriority(1)]}>
+                {renderText(wish.remainingText, { size: 11 }, colors.textSecondary, 1)}
+                {wish.hasTarget && renderText(wish.percentText, titleFont, colors.text, 1)}
+              </HStack>
+            </HStack>
+            {renderProgress(wish)}
+          </VStack>
+        </HStack>
+      </Link>
+    );
+  }
+
+  function renderEmptyState(): ReactElement {
+    return (
+      <HStack
+        spacing={20}
+        modifiers={[
+          ui.widgetURL(emptyState.url),
+          ui.accessibilityElement(),
+          ui.accessibilityLabel(emptyState.accessibilityLabel),
+        ]}
+      >
+        {renderJar(jars[0])}
+        <VStack alignment="leading" spacing={3}>
+          {renderText(emptyState.title, { size: 16, weight: 'semibold' }, colors.text, 2)}
+          {renderText(emptyState.message, { size: 13 }, colors.textSecondary, 3)}
+        </VStack>
+      </HStack>
+    );
+  }
+
+  return (
+    <VStack
+      spacing={0}
+      modifiers={[
+        ui.padding({ horizontal: 15, vertical: 9 }),
+        ui.frame({ maxWidth: Infinity, maxHeight: Infinity }),
+        ui.background(colors.background),
+        ui.containerBackground(colors.background, 'widget'),
+      ]}
+    >
+      {wishes.length > 0 ? wishes.map(renderRow) : renderEmptyState()}
+    </VStack>
+  );
+}
