@@ -5,7 +5,7 @@ import { sortCategories } from '../categories/categoryNames';
 import { getSavedMinor } from '../deposits/savedTotals';
 import type { AppData, Category, Deposit, Wish, WishState } from '../model';
 import { calculateMonthlySavings, type MonthlySaving } from './monthlySavings';
-import type { CurrencyCode } from '../money/currency';
+import { CURRENCY_CODES, type CurrencyCode } from '../money/currency';
 import { calculatePercent, calculateProgress } from '../money/progress';
 import { calculateMonthlyAmount, calculateSavingsPlan } from '../plans/savingsPlan';
 import { countWishesByCategory, countWishesByState } from '../wishes/wishCounts';
@@ -79,9 +79,10 @@ function listMonthlyAmounts(
   });
 }
 
-/** Returns the currencies of wishes in any state: the default currency first, then by code. */
+/** Returns the currencies of wishes in any state, the default currency first. */
 export function listCurrenciesInUse({ wishes, settings }: AppData): CurrencyCode[] {
-  const currencies = [...new Set(wishes.map((wish) => wish.currency))].sort();
+  const usedCurrencies = new Set(wishes.map((wish) => wish.currency));
+  const currencies = CURRENCY_CODES.filter((currency) => usedCurrencies.has(currency));
   return sortBy(currencies, (currency) => currency !== settings.defaultCurrency);
 }
 

@@ -8,7 +8,7 @@ const URL_PATTERN =
   /https?:\/\/[^\s<>"«»\u2000-\u200f\u2014\u201c-\u2bff\u3000-\u3004\u3008-\u303f\ud83c-\ud83e\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]+/gi;
 /** CJK prose has no spaces, so it can directly follow an ASCII final segment: `/p/1をチェック`. */
 const ADJOINING_PROSE_PATTERN =
-  /([/=#][\w%+.~-]*\w[!?,]*)[\u3041-\u9fff\uac00-\ud7af](?:[^/=.]|\.(?!\w))*$/;
+  /([/=#][\w%+.~-]*\w[!?,]*)[\u3041-\u9fff\uac00-\ud7af](?:[^/=#.]|\.(?!\w))*$/;
 const SENTENCE_PUNCTUATION = ".,;:!?'";
 const TITLE_SEPARATORS = ' -–—|｜:：,，、;；·•→';
 const SENTENCE_TERMINATORS = '.!?。！？…';
