@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 
 import { createDeviceServices } from '@/device/createDeviceServices';
+import { registerWidgetTask } from '@/device/widgets/registerWidgetTask';
 import { createRuntime } from '@/features/startup/services/createRuntime';
 
 import { createApp } from '@/createApp';
-import { registerWidgetTask } from '@/device/widgets/registerWidgetTask';
 
 const services = createDeviceServices();
 

@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', lang: 'en' },
+  web: { output: 'single', lang: 'en', favicon: '../assets/icons/app.png' },
 };
 
 export default config;

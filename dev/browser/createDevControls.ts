@@ -1,5 +1,6 @@
 import type { AppData } from '@/domain/model';
 import { updateSettings } from '@/domain/updateSettings';
+import { deleteAllData } from '@/features/settings/services/deleteAllData';
 import type { Runtime } from '@/features/startup/services/createRuntime';
 import { router } from 'expo-router';
 
@@ -10,8 +11,6 @@ import { listStoredFiles } from './services/openBrowserFileStore';
 import { setPermission } from './services/permissions';
 import { emitForegroundEvent, type SimulatedDevice } from './simulatedDevice';
 import { generateData } from '../sampleData/generateData';
-
-import { deleteAllData } from '@/features/settings/services/deleteAllData';
 
 export function createDevControls(runtime: Runtime, device: SimulatedDevice): DevControls {
   const { store, services } = runtime;

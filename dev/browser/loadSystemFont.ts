@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro assets are required. */
 import { Asset } from 'expo-asset';
 
 const FONT_MODULES: number[] = [

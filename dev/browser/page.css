@@ -2,6 +2,7 @@ html {
   color-scheme: light dark;
   -webkit-font-smoothing: antialiased;
   text-rendering: geometricPrecision;
+  user-select: none;
 }
 
 html[data-appearance='light'] {

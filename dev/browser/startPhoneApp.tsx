@@ -9,7 +9,7 @@ import { DEV_CONTROLS_EVENT } from './DevControls';
 import { ConfirmationDialog } from './overlays/ConfirmationDialog';
 import { NotificationBanner } from './overlays/NotificationBanner';
 import { SystemBars } from './overlays/SystemBars';
-import { preventScrollAfterLongPress } from './preventScrollAfterLongPress';
+import { preventScrollDuringDrag } from './preventScrollDuringDrag';
 import { createBrowserServices } from './services/createBrowserServices';
 import { openSimulatedDevice } from './simulatedDevice';
 
@@ -41,7 +41,7 @@ export async function startPhoneApp(): Promise<void> {
   }
 
   syncDocumentLanguage(runtime);
-  preventScrollAfterLongPress();
+  preventScrollDuringDrag();
   registerRootComponent(PhoneScreen);
 
   await waitUntilLoaded(runtime.store);

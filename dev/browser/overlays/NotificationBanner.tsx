@@ -1,12 +1,14 @@
 import './NotificationBanner.css';
 
 import type { ReminderResponse } from '@/device/interfaces/NotificationService';
-import Bell from 'lucide-react-native/icons/bell';
+import { Asset } from 'expo-asset';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { SimulatedDevice } from '../simulatedDevice';
+
+const APP_ICON = Asset.fromModule(require('../../../assets/icons/app.png'));
 
 /** Shows the newest delivered notification until it is tapped or dismissed. */
 export function NotificationBanner({ device }: { device: SimulatedDevice }): ReactElement | null {
@@ -26,9 +28,7 @@ export function NotificationBanner({ device }: { device: SimulatedDevice }): Rea
   return (
     <div className="notification" role="alert" aria-label="Notification">
       <button className="notification-content" onClick={() => sendResponse('open')}>
-        <span className="notification-icon">
-          <Bell size={20} aria-hidden />
-        </span>
+        <img className="notification-icon" src={APP_ICON.uri} alt="" />
         <span>
           <strong>{notification.title}</strong>
           {notification.body}

@@ -24,9 +24,9 @@ async function applyChannelSetting(
 
 export function createAndroidNotificationService(apiLevel: number): NotificationService {
   const service = createNotificationService();
-  // The library lists its own records, not the system's alarms. A force stop cancels the alarms,
-  // and allowing exact alarms does not update them, so both cases need them to be set again.
-  let areAlarmsStale = true;
+  // Allowing exact alarms does not change the alarms that are already set. They are set again when
+  // the app lists them on its return to the foreground.
+  let areAlarmsStale = false;
 
   async function openExactAlarmSettings(): Promise<void> {
     await Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
