@@ -72,10 +72,14 @@ export interface RowError {
   maxLength?: number;
 }
 
+export type RowErrorDetails = Omit<RowError, 'collection' | 'rowNumber'>;
+
 /** Something that the import assumed or adjusted. Each noticeCode occurs at most once. */
 export type ImportNotice =
   /** The rows of count wishes name no currency, so they use the default currency. */
   | { noticeCode: 'defaultCurrency'; count: number; currency: CurrencyCode }
+  /** Several currencies share the symbol in the example text, which was read as currency. */
+  | { noticeCode: 'ambiguousCurrency'; text: string; currency: CurrencyCode }
   /** The file does not reveal its decimal separator. The example text was read as amountMinor. */
   | { noticeCode: 'ambiguousAmount'; text: string; amountMinor: number; currency: CurrencyCode }
   /** The file does not reveal its day and month order. The example text was read as date. */
@@ -100,7 +104,7 @@ export interface ParsedImport {
   categories: Category[];
   /** null for a CSV file, and for a JSON backup without valid settings. */
   settings: Settings | null;
-  /** The ids created for rows without one. A merge matches these wishes by content. */
+  /** The ids created for rows without a usable one. A merge matches these wishes by content. */
   generatedWishIds: string[];
   rowErrors: RowError[];
   notices: ImportNotice[];
