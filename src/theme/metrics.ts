@@ -15,3 +15,9 @@ export const TOUCH_TARGET_SIZE = 44;
 export const BUTTON_HEIGHT = 52;
 
 export const DURATIONS_MS = { quick: 180, sheet: 260, fill: 700 } as const;
+
+/** The margins of a card that is a row of a full-width list. */
+export const CARD_ROW_MARGINS = {
+  marginHorizontal: SPACING.gutter,
+  marginBottom: SPACING.md,
+} as const;

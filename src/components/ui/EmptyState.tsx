@@ -49,6 +49,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.gutter,
     paddingVertical: SPACING.xl,
+    paddingHorizontal: SPACING.md,
   },
   iconCircle: { padding: SPACING.xl, borderRadius: RADII.pill, backgroundColor: colors.accentTint },
   texts: { width: '100%', maxWidth: 300, gap: SPACING.sm },

@@ -16,12 +16,23 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ContentColorName;
   isFilled?: boolean;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ label, onPress, ...iconProps }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  onPress,
+  isDisabled,
+  ...iconProps
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Icon {...iconProps} />
     </Touchable>
   );

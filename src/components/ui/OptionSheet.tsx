@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { ModalSheet } from './ModalSheet';
 
-interface OptionSheetProps<Value> {
+export interface OptionSheetProps<Value> {
   title: string;
   subtitle?: string;
   values: readonly Value[];

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -104,7 +104,7 @@ export function Sheet({
 
 const useStyles = createStyleHook(({ colors }) => ({
   container: { flex: 1 },
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: OVERLAY_COLORS.scrim },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: OVERLAY_COLORS.scrim },
   keyboardArea: {
     flex: 1,
     justifyContent: 'flex-end',
