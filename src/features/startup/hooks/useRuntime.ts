@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Services } from '@/device/interfaces/Services';
 import type { AppData } from '@/domain/model';
+import type { AppState } from '@/store/createAppStore';
 
 import type { Runtime } from '../services/createRuntime';
 
@@ -21,4 +22,8 @@ export function useServices(): Services {
 /** selectValue must return the same reference for the same data. */
 export function useAppData<Value>(selectValue: (data: AppData) => Value): Value {
   return useStore(useRuntime().store.state, (state) => selectValue(state.data));
+}
+
+export function useLoadErrorCode(): AppState['loadErrorCode'] {
+  return useStore(useRuntime().store.state, (state) => state.loadErrorCode);
 }
