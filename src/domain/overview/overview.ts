@@ -26,7 +26,7 @@ interface CategoryCount {
   count: number;
 }
 
-interface Overview {
+export interface Overview {
   totals: BudgetTotals;
   stateCounts: Record<WishState, number>;
   categoryCounts: CategoryCount[];

@@ -1,0 +1,1 @@
+export { MissingWishScreen as default } from '@/features/wishes/components/MissingWishScreen';

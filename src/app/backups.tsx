@@ -1,0 +1,1 @@
+export { AutomaticBackupsScreen as default } from '@/features/backup/components/AutomaticBackupsScreen';

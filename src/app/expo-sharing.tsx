@@ -1,0 +1,1 @@
+export { SharedWishScreen as default } from '@/features/editor/components/SharedWishScreen';

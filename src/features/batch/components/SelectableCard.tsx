@@ -1,0 +1,44 @@
+import { Checkbox } from 'expo-checkbox';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Wish } from '@/domain/model';
+import { WishCard } from '@/features/wishes/components/WishCard';
+import { useTheme } from '@/theme/ThemeContext';
+
+interface SelectableCardProps {
+  wish: Wish;
+  isSelected: boolean;
+  onToggle: (wishId: string) => void;
+}
+
+/** The whole card is the control; the box only shows its state. */
+export const SelectableCard = memo(function SelectableCard({
+  wish,
+  isSelected,
+  onToggle,
+}: SelectableCardProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <WishCard
+      wish={wish}
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => onToggle(wish.id)}
+      checkbox={
+        <View style={styles.frame}>
+          <Checkbox
+            value={isSelected}
+            color={isSelected ? colors.accent : colors.textSecondary}
+            style={styles.checkbox}
+          />
+        </View>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { pointerEvents: 'none' },
+  checkbox: { width: 22, height: 22, borderRadius: 7 },
+});
