@@ -31,7 +31,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/src'],
+      roots: ['<rootDir>/src', '<rootDir>/dev'],
       testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/src/device/', '/src/widgets/'],
