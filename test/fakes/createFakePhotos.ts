@@ -8,6 +8,11 @@ export function buildJpegBytes(temporaryUri: string) {
   return new Uint8Array([0xff, 0xd8, 0xff, ...toBytes(temporaryUri), 0xff, 0xd9]);
 }
 
+/** The inverse of buildJpegBytes. */
+export function readJpegSource(jpegBytes: Uint8Array) {
+  return Buffer.from(jpegBytes.slice(3, -2)).toString();
+}
+
 export function createFakePhotos() {
   const failures = createFailureInjector<keyof PhotoService>();
 

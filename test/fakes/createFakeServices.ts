@@ -96,5 +96,5 @@ export function createFakeServices<Overrides extends Partial<Services> = object>
   overrides?: Overrides,
 ) {
   const services: object = { ...createDefaultFakes(), ...overrides };
-  return services as Omit<FakeServices, keyof Overrides> & Overrides;
+  return services as NoInfer<Omit<FakeServices, keyof Overrides> & Overrides>;
 }

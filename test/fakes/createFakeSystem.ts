@@ -21,6 +21,7 @@ export function createFakeSystem() {
 
   const system = {
     failures,
+    foregroundListeners,
     locales: [buildDeviceLocale()],
     appliedAppearance: null as { appearance: Appearance; backgroundColor: string } | null,
     isSplashScreenVisible: true,
