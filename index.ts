@@ -1,10 +1,9 @@
 import { registerRootComponent } from 'expo';
 
+import { createApp } from '@/createApp';
 import { createDeviceServices } from '@/device/createDeviceServices';
 import { registerWidgetTask } from '@/device/widgets/registerWidgetTask';
 import { createRuntime } from '@/features/startup/services/createRuntime';
-
-import { createApp } from '@/createApp';
 
 const services = createDeviceServices();
 

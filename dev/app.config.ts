@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
@@ -10,7 +12,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', lang: 'en', favicon: '../assets/icons/app.png' },
+  web: { output: 'single', lang: 'en', favicon: path.join(__dirname, '../assets/icons/app.png') },
 };
 
 export default config;

@@ -1,3 +1,4 @@
+import { createApp } from '@/createApp';
 import { createRuntime, type Runtime } from '@/features/startup/services/createRuntime';
 import { resolveLocale } from '@/i18n/resolveLocale';
 import { registerRootComponent } from 'expo';
@@ -12,8 +13,6 @@ import { SystemBars } from './overlays/SystemBars';
 import { preventScrollDuringDrag } from './preventScrollDuringDrag';
 import { createBrowserServices } from './services/createBrowserServices';
 import { openSimulatedDevice } from './simulatedDevice';
-
-import { createApp } from '@/createApp';
 
 /** The lang attribute selects the fallback font for Chinese, Japanese and Korean text. */
 function syncDocumentLanguage({ store, services }: Runtime): void {

@@ -1,3 +1,4 @@
+import { createApp } from '@/createApp';
 import { createAndroidServices } from '@/device/android/createAndroidServices';
 import { createIosServices } from '@/device/ios/createIosServices';
 import { createRuntime, type Runtime } from '@/features/startup/services/createRuntime';
@@ -6,8 +7,6 @@ import { Platform } from 'react-native';
 
 import { loadSampleData } from '../sampleData/loadSampleData';
 import { waitUntilLoaded } from '../waitUntilLoaded';
-
-import { createApp } from '@/createApp';
 
 async function offerSampleData(runtime: Runtime): Promise<void> {
   const { data, loadErrorCode } = runtime.store.state.getState();

@@ -3,7 +3,7 @@ import { serializeJsonBackup } from '@/domain/backup/serializeJsonBackup';
 import { getSavedMinor } from '@/domain/deposits/savedTotals';
 import { calculateSavingsPlan } from '@/domain/plans/savingsPlan';
 import { buildContext, NOW } from '@test/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import uniqBy from 'lodash/uniqBy';
 
 import { createSampleData } from './createSampleData';

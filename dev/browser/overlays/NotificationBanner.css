@@ -41,9 +41,14 @@
 }
 
 .notification-icon {
+  display: grid;
+  flex: none;
+  place-items: center;
   width: 38px;
   height: 38px;
   border-radius: 10px;
+  background: #bd346b;
+  color: #fff;
 }
 
 .notification-dismiss {

@@ -1,14 +1,12 @@
 import './NotificationBanner.css';
 
 import type { ReminderResponse } from '@/device/interfaces/NotificationService';
-import { Asset } from 'expo-asset';
+import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { SimulatedDevice } from '../simulatedDevice';
-
-const APP_ICON = Asset.fromModule(require('../../../assets/icons/app.png'));
 
 /** Shows the newest delivered notification until it is tapped or dismissed. */
 export function NotificationBanner({ device }: { device: SimulatedDevice }): ReactElement | null {
@@ -28,7 +26,9 @@ export function NotificationBanner({ device }: { device: SimulatedDevice }): Rea
   return (
     <div className="notification" role="alert" aria-label="Notification">
       <button className="notification-content" onClick={() => sendResponse('open')}>
-        <img className="notification-icon" src={APP_ICON.uri} alt="" />
+        <span className="notification-icon">
+          <Bell size={20} aria-hidden />
+        </span>
         <span>
           <strong>{notification.title}</strong>
           {notification.body}
