@@ -1,8 +1,9 @@
 import type { AppStore } from '@/store/createAppStore';
 
-/** Call it before the app mounts. Resolves when the first load ends, with or without an error. */
-export function waitUntilLoaded(store: AppStore): Promise<void> {
-  return new Promise((resolve) => {
+/** Resolves when the first load has ended, with or without an error. */
+export async function waitUntilLoaded(store: AppStore): Promise<void> {
+  if (store.state.getState().isLoaded) return;
+  await new Promise<void>((resolve) => {
     const unsubscribe = store.state.subscribe(({ isLoaded }) => {
       if (!isLoaded) return;
       unsubscribe();

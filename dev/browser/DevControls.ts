@@ -4,7 +4,12 @@ import type { AppData } from '@/domain/model';
 import type { Settings } from '@/domain/settings';
 import type { Snapshot } from '@/domain/snapshot/Snapshot';
 
-import type { PermissionName, PermissionStatus, SimulatedDevice } from './simulatedDevice';
+import type {
+  PermissionName,
+  PermissionStatus,
+  SimulatedDevice,
+  StorageBackend,
+} from './simulatedDevice';
 import type { GenerationOptions } from '../sampleData/generateData';
 
 /** Drives the browser stand-ins from the frame page, from Playwright and from the console. */
@@ -22,6 +27,11 @@ export interface DevControls {
   waitUntilIdle(): Promise<void>;
   /** Survives a reload, and is followed by a foreground event. */
   setPermission(name: PermissionName, status: PermissionStatus): Promise<void>;
+  /**
+   * Loads the data of storageBackend, which stays selected after a reload. The default,
+   * AsyncStorage, holds 5 million characters in a browser: too few to rewrite 2,000 wishes.
+   */
+  setStorageBackend(storageBackend: StorageBackend): Promise<void>;
   /** Makes every save of the repository reject, until the next reload. */
   setWriteFailure(isFailing: boolean): void;
   /** Draws the status bar and the home bar, with their safe-area insets. Survives a reload. */

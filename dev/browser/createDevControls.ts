@@ -23,8 +23,6 @@ export function createDevControls(runtime: Runtime, device: SimulatedDevice): De
     loadSampleData: () => loadSampleData(runtime),
     async loadGeneratedData(options) {
       const settings = { ...getData().settings, widgetJarWishId: null };
-      // The localStorage quota does not hold the old and the new chunks of a large collection.
-      await store.clearData();
       const data = generateData({ ...options, now: services.getNow() });
       await replaceData(store, { ...data, settings });
     },
@@ -36,6 +34,10 @@ export function createDevControls(runtime: Runtime, device: SimulatedDevice): De
       await setPermission(device, name, status);
       emitForegroundEvent(device);
       await store.waitUntilIdle();
+    },
+    async setStorageBackend(storageBackend) {
+      await store.waitUntilIdle();
+      await Promise.all([device.persistState({ storageBackend }), store.loadData()]);
     },
     setWriteFailure: (isFailing) => device.transientState.setState({ isWriteFailing: isFailing }),
     setSystemBars: (isVisible) => device.persistState({ hasSystemBars: isVisible }),

@@ -12,6 +12,7 @@ export const PERMISSION_NAMES = ['notifications', 'camera', 'photos'] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 export type PermissionStatus = NotificationPermission;
+export type StorageBackend = 'asyncStorage' | 'indexedDb';
 
 /** Survives a reload, as the operating system's state survives an app restart. */
 interface PersistentState {
@@ -20,6 +21,7 @@ interface PersistentState {
   deliveredNotifications: ReminderNotification[];
   addDepositActionLabel: string;
   hasSystemBars: boolean;
+  storageBackend: StorageBackend;
 }
 
 export interface PendingConfirmation extends ConfirmationRequest {
@@ -52,6 +54,7 @@ export async function openSimulatedDevice(): Promise<SimulatedDevice> {
     deliveredNotifications: [],
     addDepositActionLabel: '',
     hasSystemBars: false,
+    storageBackend: 'asyncStorage',
     ...storedState,
   }));
 

@@ -11,8 +11,6 @@ import { useStore } from 'zustand';
 import type { DevControls } from '../DevControls';
 import { PERMISSION_NAMES, type PermissionStatus } from '../simulatedDevice';
 
-const LARGE_COLLECTION = { wishCount: 2_000, depositCount: 20_000, seed: 1 };
-
 interface SectionProps {
   controls: DevControls;
 }
@@ -21,6 +19,11 @@ function DataSection({ controls }: SectionProps): ReactElement {
   const isWriteFailing = useStore(controls.device.transientState, (state) => state.isWriteFailing);
   const [isPending, startTransition] = useTransition();
   const [errorMessage, setErrorMessage] = useState('');
+
+  async function loadLargeCollection(): Promise<void> {
+    await controls.setStorageBackend('indexedDb');
+    await controls.loadGeneratedData({ wishCount: 2_000, depositCount: 20_000, seed: 1 });
+  }
 
   function runAction(action: () => Promise<void>): void {
     setErrorMessage('');
@@ -33,7 +36,7 @@ function DataSection({ controls }: SectionProps): ReactElement {
       <button onClick={() => runAction(controls.loadSampleData)}>
         Load sample data <Sparkles size={18} aria-hidden />
       </button>
-      <button onClick={() => runAction(() => controls.loadGeneratedData(LARGE_COLLECTION))}>
+      <button onClick={() => runAction(loadLargeCollection)}>
         Load 2,000 wishes <Layers size={18} aria-hidden />
       </button>
       <button onClick={() => runAction(controls.deleteAllData)}>

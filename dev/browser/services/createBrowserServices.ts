@@ -3,32 +3,17 @@ import type { CameraService } from '@/device/interfaces/CameraService';
 import type { DialogService } from '@/device/interfaces/DialogService';
 import type { Services } from '@/device/interfaces/Services';
 import type { SnapshotPublisher } from '@/device/interfaces/SnapshotPublisher';
-import { createRepository } from '@/storage/createRepository';
-import type { Repository } from '@/storage/Repository';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { SimulatedDevice } from '../simulatedDevice';
 import { createBrowserNotificationService } from './createBrowserNotificationService';
 import { createBrowserPhotoService } from './createBrowserPhotoService';
+import { createBrowserRepository } from './createBrowserRepository';
 import { createBrowserSharingService } from './createBrowserSharingService';
 import { createBrowserSystemService } from './createBrowserSystemService';
 import { DateInput } from './DateInput';
 import { openBrowserFileStore } from './openBrowserFileStore';
 import { requestPermission } from './permissions';
-
-function createFailableRepository(device: SimulatedDevice): Repository {
-  const repository = createRepository(AsyncStorage);
-  return {
-    ...repository,
-    async saveData(data) {
-      if (device.transientState.getState().isWriteFailing) {
-        throw new Error('saveData failed because isWriteFailing is true');
-      }
-      await repository.saveData(data);
-    },
-  };
-}
 
 function createBrowserCameraService(device: SimulatedDevice): CameraService {
   return {
@@ -61,7 +46,7 @@ export async function createBrowserServices(device: SimulatedDevice): Promise<Se
   };
 
   return {
-    repository: createFailableRepository(device),
+    repository: createBrowserRepository(device),
     documentFiles,
     cacheFiles,
     camera: createBrowserCameraService(device),
