@@ -48,7 +48,7 @@ export function renderJarWidget(props: LayoutProps, environment: WidgetEnvironme
       uiImage={sceneUri}
       modifiers={[
         ui.resizable(),
-        ui.aspectRatio({ contentMode: 'fill' }),
+        ui.aspectRatio({ ratio: 390 / 220, contentMode: 'fill' }),
         ui.frame({ minWidth: 0, maxWidth: Infinity, alignment: 'trailing' }),
         ui.frame({ minHeight: 0, maxHeight: Infinity, alignment: 'bottom' }),
         ui.clipped(),

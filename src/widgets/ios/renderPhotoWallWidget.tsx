@@ -37,7 +37,7 @@ export function renderPhotoWallWidget(
         modifiers={[
           ui.resizable(),
           ui.widgetAccentedRenderingMode('fullColor'),
-          ui.aspectRatio({ contentMode: 'fill' }),
+          ui.aspectRatio({ ratio: 1, contentMode: 'fill' }),
           fullSize,
           // A tinted pill is white, so it needs a darker photo behind it.
           ui.opacity(widgetRenderingMode === 'fullColor' ? 1 : 0.55),

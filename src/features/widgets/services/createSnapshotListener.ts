@@ -5,21 +5,24 @@ import { resolveLocale } from '@/i18n/resolveLocale';
 import type { SaveListener } from '@/store/createAppStore';
 
 /**
- * Every event sends a whole snapshot to the file, the widgets and the watch. A destination that
- * fails keeps its previous snapshot, does not stop the others, and is retried by the next event.
+ * Every event sends a whole snapshot to the file, then to the widgets and the watch, so the next
+ * event retries a failure. The listener rejects with the first failure after trying all three.
  */
 export function createSnapshotListener(services: Services): SaveListener {
   const { documentFiles, system, widgets, watch } = services;
   return async ({ data }) => {
     const locale = resolveLocale(data.settings.language, system.getLocales());
     const snapshot = createSnapshot(data, locale);
-    try {
-      await documentFiles.writeFile(SNAPSHOT_PATH, JSON.stringify(snapshot));
-    } finally {
-      await Promise.allSettled([
-        widgets.publishSnapshot(snapshot),
-        watch?.publishSnapshot(snapshot),
-      ]);
-    }
+    const fileResults = await Promise.allSettled([
+      documentFiles.writeFile(SNAPSHOT_PATH, JSON.stringify(snapshot)),
+    ]);
+    const publishResults = await Promise.allSettled([
+      widgets.publishSnapshot(snapshot),
+      watch?.publishSnapshot(snapshot),
+    ]);
+    const failure = [...fileResults, ...publishResults].find(
+      (result) => result.status === 'rejected',
+    );
+    if (failure) throw failure.reason;
   };
 }
