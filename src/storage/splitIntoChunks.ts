@@ -21,8 +21,13 @@ interface Segment {
 /** Accepts the JSON text of a new chunk and returns the key allocated to it. */
 type AddChunkText = (text: string) => string;
 
+/** Each save runs this over every record; without a JIT, a loop is faster than a callback. */
 function isChunkAtIndex(chunk: Chunk, records: readonly object[], startIndex: number): boolean {
-  return chunk.records.every((record, offset) => record === records[startIndex + offset]);
+  const chunkRecords = chunk.records;
+  for (let offset = chunkRecords.length - 1; offset >= 0; offset -= 1) {
+    if (chunkRecords[offset] !== records[startIndex + offset]) return false;
+  }
+  return true;
 }
 
 /** A record that belongs to no intact chunk is a segment of its own. */
