@@ -52,9 +52,9 @@ describe('createRuntime', () => {
     expect(services.documentFiles.listPaths('backups')).toHaveLength(1);
   });
 
-  it('deletes the drafts of an earlier process', async () => {
+  it.each(['drafts/a.jpg', 'exports/a.csv'])('deletes %s of an earlier process', async (path) => {
     const services = createFakeServices();
-    await services.cacheFiles.writeFile('drafts/abandoned.jpg', 'jpeg');
+    await services.cacheFiles.writeFile(path, 'content');
 
     await startRuntime(null, services);
 

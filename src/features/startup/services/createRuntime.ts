@@ -1,8 +1,12 @@
 import noop from 'lodash/noop';
 
 import type { Services } from '@/device/interfaces/Services';
+import { EXPORT_DIRECTORY } from '@/features/backup/services/backupPaths';
 import { createDailyBackupListener } from '@/features/backup/services/createDailyBackupListener';
-import { createImageCleanupListener } from '@/features/images/services/createImageCleanupListener';
+import {
+  createImageCleaner,
+  type ImageCleaner,
+} from '@/features/images/services/createImageCleaner';
 import { DRAFT_DIRECTORY } from '@/features/images/services/imagePaths';
 import {
   createReminderScheduler,
@@ -17,6 +21,7 @@ export interface Runtime {
   services: Services;
   store: AppStore;
   reminders: ReminderScheduler;
+  imageCleaner: ImageCleaner;
 }
 
 /** Connects the store to the side effects of a save. The caller starts it with store.loadData. */
@@ -29,13 +34,14 @@ export function createRuntime(services: Services): Runtime {
     getInitialCurrency: () => getDeviceCurrency(system.getLocales()),
   });
   const reminders = createReminderScheduler(services, store);
-  store.addSaveListener(createImageCleanupListener(services.documentFiles));
+  const imageCleaner = createImageCleaner(services.documentFiles, store);
   store.addSaveListener(createSnapshotListener(services));
   store.addSaveListener(createDailyBackupListener(services));
   system.addForegroundListener(store.notifySaveListeners);
 
-  // A process that ended with the editor open left its drafts behind.
+  // An earlier process leaves its exports behind, and its drafts if the editor was open.
+  services.cacheFiles.deletePath(EXPORT_DIRECTORY).catch(noop);
   services.cacheFiles.deletePath(DRAFT_DIRECTORY).catch(noop);
 
-  return { services, store, reminders };
+  return { services, store, reminders, imageCleaner };
 }

@@ -70,6 +70,16 @@ describe('saveWish', () => {
 
     expect(services.documentFiles.listPaths('images')).toEqual([SAVED_PATH]);
   });
+
+  it('retries a failed deletion of a copy at the next event', async () => {
+    const { enterForeground, services, submitEditor } = await openEditor();
+    services.documentFiles.failures.failOnce('deletePath');
+    await submitEditor({ reminderAt: NOW.toISOString() });
+
+    await enterForeground();
+
+    expect(services.documentFiles.listPaths('images')).toEqual([SAVED_PATH]);
+  });
 });
 
 describe.each<[string, (services: FakeServices) => unknown]>([

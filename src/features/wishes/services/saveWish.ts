@@ -8,7 +8,7 @@ import { type CommitResult, SAVE_FAILED } from '@/store/createAppStore';
  * saved, the copies are deleted. The drafts stay, so that the editor can try again.
  */
 export async function saveWish(
-  { services, store }: Runtime,
+  { services, store, imageCleaner }: Runtime,
   images: readonly EditorImage[],
   createChange: (imagePaths: string[]) => Change,
 ): Promise<CommitResult> {
@@ -30,8 +30,6 @@ export async function saveWish(
     if (imagePaths) result = await store.commitChange(createChange(imagePaths));
     return result;
   } finally {
-    if (!result.isSaved) {
-      await Promise.allSettled(copiedPaths.map((path) => services.documentFiles.deletePath(path)));
-    }
+    if (!result.isSaved) await imageCleaner.deleteImages(copiedPaths);
   }
 }

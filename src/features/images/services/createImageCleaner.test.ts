@@ -22,7 +22,7 @@ async function startWithImageFiles(data: typeof DATA | null = DATA) {
   return { ...(await startRuntime(data, services)), documentFiles };
 }
 
-describe('createImageCleanupListener', () => {
+describe('createImageCleaner', () => {
   it('deletes the files of a deleted wish', async () => {
     const { commitAndWait, documentFiles } = await startWithImageFiles();
 
