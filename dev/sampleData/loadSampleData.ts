@@ -19,8 +19,8 @@ const PICTURE_MODULES: Record<PictureName, number> = {
   turntable: require('./pictures/turntable.jpg'),
 };
 
-/** Replaces the wishes, deposits and categories, and keeps the settings. */
-export async function loadSampleData({ services, store }: Runtime): Promise<void> {
+/** Replaces the wishes, deposits and categories, and keeps the settings. One wish has a reminder. */
+export async function loadSampleData({ services, store, reminders }: Runtime): Promise<void> {
   await Promise.all(
     Object.entries(PICTURE_MODULES).map(async ([pictureName, pictureModule]) => {
       const response = await fetch(Asset.fromModule(pictureModule).uri);
@@ -31,4 +31,5 @@ export async function loadSampleData({ services, store }: Runtime): Promise<void
   );
   const settings = { ...store.state.getState().data.settings, widgetJarWishId: null };
   await replaceData(store, { ...createSampleData(services.getNow()), settings });
+  await reminders.requestPermission();
 }

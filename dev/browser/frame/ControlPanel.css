@@ -1,6 +1,10 @@
 .control-panel {
   justify-self: end;
+  box-sizing: border-box;
   width: 280px;
+  max-height: 100%;
+  padding: 24px 0;
+  overflow-y: auto;
   font-size: 14px;
 }
 

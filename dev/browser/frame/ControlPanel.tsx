@@ -100,7 +100,7 @@ function ShareSection({ controls }: SectionProps): ReactElement {
 
 export function ControlPanel({ controls }: SectionProps): ReactElement {
   return (
-    <div className="side-panel control-panel">
+    <div className="control-panel">
       <h1>Brimful</h1>
       <p>Browser preview. Loading data replaces the wishes stored in this browser.</p>
       <DataSection controls={controls} />

@@ -3,6 +3,7 @@
   --border: light-dark(#ebe4e9, #342e37);
   --text-secondary: light-dark(#645e68, #b0a9b4);
   --accent: light-dark(#bd346b, #f591b8);
+  --phone-height: min(844px, 100vh - 52px);
   display: grid;
   flex: 1;
   grid-template: minmax(0, 1fr) / minmax(280px, 1fr) auto minmax(0, 1fr);
@@ -17,7 +18,7 @@
 .phone {
   grid-area: 1 / 2;
   width: 390px;
-  height: min(844px, 100vh - 52px);
+  height: var(--phone-height);
   border: 10px solid #0c0b0e;
   border-radius: 58px;
   background: var(--surface);
@@ -26,9 +27,16 @@
     0 30px 70px rgb(40 10 30 / 28%);
 }
 
-.side-panel {
-  box-sizing: border-box;
-  max-height: 100%;
-  padding: 24px 0;
-  overflow-y: auto;
+.widget-panel {
+  width: min-content;
+  max-width: 100%;
+  height: var(--phone-height);
+  overflow: auto;
+  border-radius: 28px;
+}
+
+@media (max-width: 1100px) {
+  .widget-panel {
+    display: none;
+  }
 }

@@ -4,6 +4,7 @@ import { type ReactElement, useSyncExternalStore } from 'react';
 
 import { DEV_CONTROLS_EVENT, type DevControls } from '../DevControls';
 import { ControlPanel } from './ControlPanel';
+import { WidgetPanel } from './WidgetPanel';
 
 function subscribeToControls(listener: () => void): () => void {
   window.addEventListener(DEV_CONTROLS_EVENT, listener);
@@ -22,6 +23,7 @@ export function FramePage(): ReactElement {
     <main className="frame-page">
       {controls && <ControlPanel controls={controls} />}
       <iframe className="phone" title="Brimful" src={window.location.href} />
+      {controls && <WidgetPanel controls={controls} />}
     </main>
   );
 }

@@ -16,6 +16,11 @@ html.has-system-bars {
   pointer-events: none;
 }
 
+/* The camera screen is black in both color schemes. */
+.has-system-bars:has(video) .system-bars > * {
+  color: #f5f5f7;
+}
+
 .status-bar {
   inset: 0 0 auto;
   display: flex;
