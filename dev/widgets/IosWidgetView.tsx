@@ -1,4 +1,3 @@
-
 import type { IosWidgetProps } from '@/widgets/ios/createIosProps';
 import { IOS_LAYOUTS } from '@/widgets/ios/iosLayouts';
 import type { WidgetName } from '@/widgets/selectWidgetWishes';

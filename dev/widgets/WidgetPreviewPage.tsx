@@ -1,6 +1,5 @@
 import './WidgetPreviewPage.css';
 
-
 import type { FileStore } from '@/device/interfaces/FileStore';
 import type { Snapshot } from '@/domain/snapshot/Snapshot';
 import { SCENES } from '@/theme/scenes';

@@ -1,4 +1,3 @@
-
 import type { FileStore } from '@/device/interfaces/FileStore';
 import type { Snapshot } from '@/domain/snapshot/Snapshot';
 import type { ThumbnailUris } from '@/widgets/createWidgetContent';

@@ -2,7 +2,7 @@ import type { Snapshot, SnapshotWish } from '@/domain/snapshot/Snapshot';
 import { getLocalizer, type Localizer } from '@/i18n/localizer';
 
 import { describeWish, type WishDescription } from './describeWish';
-import { selectWidgetWishes, type WidgetName } from './selectWidgetWishes';
+import { selectWidgetWishes, SLOT_COUNTS, type WidgetName } from './selectWidgetWishes';
 import { createDepositUrl, HOME_URL, NEW_WISH_URL } from './widgetLinks';
 
 /** The URI of each square thumbnail, by thumbUri. A photo whose file is missing has no entry. */
@@ -28,6 +28,7 @@ export interface WidgetEmptyState extends WidgetLink {
 /** What one widget shows on either platform, translated and formatted. No value is null. */
 export interface WidgetContent {
   wishes: WidgetWish[];
+  hasFreeSlot: boolean;
   /** Shown when wishes is empty. */
   emptyState: WidgetEmptyState;
 }
@@ -52,12 +53,14 @@ export function createWidgetContent(
   thumbnailUris: ThumbnailUris,
 ): WidgetContent {
   const localizer = getLocalizer(snapshot);
+  const wishes = selectWidgetWishes(widgetName, snapshot);
   return {
-    wishes: selectWidgetWishes(widgetName, snapshot).map((wish) => ({
+    wishes: wishes.map((wish) => ({
       ...describeWish(wish, localizer),
       url: createDepositUrl(wish.id),
       photo: resolvePhoto(wish, thumbnailUris),
     })),
+    hasFreeSlot: wishes.length < SLOT_COUNTS[widgetName],
     emptyState: createEmptyState(widgetName, localizer),
   };
 }

@@ -6,10 +6,13 @@ export const WIDGET_NAMES = ['JarWidget', 'PhotoWallWidget', 'BoardWidget'] as c
 
 export type WidgetName = (typeof WIDGET_NAMES)[number];
 
-const MAX_PHOTO_COUNT = 4;
-export const MAX_BOARD_ROW_COUNT = 3;
+export const SLOT_COUNTS: Record<WidgetName, number> = {
+  JarWidget: 1,
+  PhotoWallWidget: 4,
+  BoardWidget: 3,
+};
 
-export function selectWidgetWishes(widgetName: WidgetName, snapshot: Snapshot): SnapshotWish[] {
+function listEligibleWishes(widgetName: WidgetName, snapshot: Snapshot): SnapshotWish[] {
   const { wishes, widgetJarWishId } = snapshot;
   switch (widgetName) {
     case 'JarWidget': {
@@ -17,10 +20,14 @@ export function selectWidgetWishes(widgetName: WidgetName, snapshot: Snapshot): 
       return wish ? [wish] : [];
     }
     case 'PhotoWallWidget':
-      return wishes.filter((wish) => wish.pinned && wish.thumbUri).slice(0, MAX_PHOTO_COUNT);
+      return wishes.filter((wish) => wish.pinned && wish.thumbUri !== null);
     case 'BoardWidget':
-      return wishes.filter((wish) => wish.state === 'want').slice(0, MAX_BOARD_ROW_COUNT);
+      return wishes.filter((wish) => wish.state === 'want');
   }
+}
+
+export function selectWidgetWishes(widgetName: WidgetName, snapshot: Snapshot): SnapshotWish[] {
+  return listEligibleWishes(widgetName, snapshot).slice(0, SLOT_COUNTS[widgetName]);
 }
 
 /** Returns the thumbUri of each photo that a widget shows, without duplicates. */

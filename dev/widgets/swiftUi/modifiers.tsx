@@ -16,7 +16,7 @@ type FrameOptions = Lengths<'width' | 'height' | `${'min' | 'max'}${'Width' | 'H
   alignment?: string;
 };
 
-type PaddingOptions = Lengths<'all' | 'horizontal' | 'vertical' | 'bottom'>;
+type PaddingOptions = Lengths<'all' | 'horizontal' | 'vertical' | 'top' | 'bottom'>;
 
 interface StrokeOptions {
   content: string;
@@ -75,7 +75,13 @@ function applyFrame({ width, height, alignment, ...limits }: FrameOptions): Modi
 }
 
 function applyPadding(options: PaddingOptions): Modifier {
-  const { all = 0, horizontal: left = all, vertical: top = all, bottom = top } = options;
+  const {
+    all = 0,
+    horizontal: left = all,
+    vertical = all,
+    top = vertical,
+    bottom = vertical,
+  } = options;
   return (view) => ({
     layOut({ width, height }, environment) {
       const child = view.layOut(
@@ -118,7 +124,10 @@ export const MODIFIERS = {
     (priority: number): Modifier =>
     (view) => ({ ...view, priority }),
 
-  background: (background: string) => applyStyle({ background }),
+  background: (style: string | { colors: string[] }) =>
+    applyStyle({
+      background: typeof style === 'string' ? style : `linear-gradient(${style.colors.join()})`,
+    }),
   opacity: (opacity: number) => applyStyle({ opacity }),
   clipped: () => applyStyle({ overflow: 'hidden' }),
   clipShape: (shape: string, cornerRadius?: number) =>

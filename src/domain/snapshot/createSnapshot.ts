@@ -4,7 +4,6 @@ import type { Snapshot, SnapshotWish } from './Snapshot';
 import { calculatePercent } from '../money/progress';
 import { sortInHomeOrder } from '../wishes/sortWishes';
 
-
 export function createSnapshot(
   { wishes, deposits, settings }: AppData,
   { language, formatLocale }: Pick<Snapshot, 'language' | 'formatLocale'>,

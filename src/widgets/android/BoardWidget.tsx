@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import type { WidgetWish } from '../createWidgetContent';
-import { MAX_BOARD_ROW_COUNT } from '../selectWidgetWishes';
+import type { WidgetEmptyState, WidgetWish } from '../createWidgetContent';
+import { SLOT_COUNTS } from '../selectWidgetWishes';
 import {
   type AndroidTheme,
   type AndroidWidgetProps,
@@ -17,7 +17,9 @@ import { Label } from './Label';
 const HORIZONTAL_PADDING = 15;
 const VERTICAL_PADDING = 8;
 const MAX_COVER_SIZE = 52;
-const BAR = { height: 7, borderRadius: 4 };
+/** Below this width, the remaining amount would leave no room for the title. */
+const MIN_WIDTH_FOR_AMOUNT = 290;
+const BAR = { height: 6, borderRadius: 3 };
 const ROW = { width: 'match_parent', flexDirection: 'row', alignItems: 'center' } as const;
 
 interface WishProps {
@@ -37,9 +39,16 @@ function ProgressBar({ wish, theme: { colors } }: WishProps): ReactElement {
   );
 }
 
-function BoardRow({ wish, theme, height }: WishProps & { height: number }): ReactElement {
-  const coverSize = Math.min(MAX_COVER_SIZE, height * 0.8);
-  const titleStyle = { fontSize: 14, fontWeight: '600', color: theme.colors.text } as const;
+interface RowProps {
+  theme: AndroidTheme;
+  width: number;
+  height: number;
+  coverSize: number;
+}
+
+function WishRow({ wish, theme, width, height, coverSize }: RowProps & WishProps): ReactElement {
+  const isAmountShown = width >= MIN_WIDTH_FOR_AMOUNT || !wish.hasTarget;
+  const titleStyle = { fontSize: 13, fontWeight: '600', color: theme.colors.text } as const;
   const captionStyle = { fontSize: 11, color: theme.colors.textSecondary };
   return (
     <FlexWidget
@@ -53,12 +62,14 @@ function BoardRow({ wish, theme, height }: WishProps & { height: number }): Reac
         height={coverSize}
         borderRadius={coverSize / 4}
       />
-      <FlexWidget style={{ flex: 1, width: 0, marginLeft: 10, flexGap: wish.hasTarget ? 4 : 0 }}>
+      <FlexWidget
+        style={{ flex: 1, width: 0, marginLeft: 10, flexGap: wish.hasTarget ? coverSize / 12 : 0 }}
+      >
         <FlexWidget style={ROW}>
           <FlexWidget style={{ flex: 1, width: 0 }}>
             <Label text={wish.title} {...titleStyle} />
           </FlexWidget>
-          <Label text={wish.remainingText} {...captionStyle} marginLeft={8} />
+          {isAmountShown && <Label text={wish.remainingText} {...captionStyle} marginLeft={8} />}
           {wish.hasTarget && <Label text={wish.percentText} {...titleStyle} marginLeft={7} />}
         </FlexWidget>
         {wish.hasTarget ? (
@@ -67,6 +78,28 @@ function BoardRow({ wish, theme, height }: WishProps & { height: number }): Reac
           <Label text={wish.percentText} {...captionStyle} />
         )}
       </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+function AddRow({
+  url,
+  message,
+  theme,
+  height,
+  coverSize,
+}: RowProps & WidgetEmptyState): ReactElement {
+  const { colors } = theme;
+  const tile = { width: coverSize, height: coverSize, borderRadius: coverSize / 4 };
+  return (
+    <FlexWidget
+      {...createLinkProps({ url, accessibilityLabel: message })}
+      style={{ ...ROW, height, paddingHorizontal: HORIZONTAL_PADDING }}
+    >
+      <FlexWidget style={{ ...CENTERED, ...tile, backgroundColor: colors.accentTint }}>
+        <Label text="+" fontSize={coverSize * 0.55} color={colors.accent} />
+      </FlexWidget>
+      <Label text={message} fontSize={13} color={colors.textSecondary} marginLeft={10} />
     </FlexWidget>
   );
 }
@@ -94,15 +127,18 @@ function EmptyBoard({ emptyState, theme, height }: AndroidWidgetProps): ReactEle
 }
 
 export function BoardWidget(props: AndroidWidgetProps): ReactElement {
-  const { wishes, theme, height } = props;
+  const { wishes, hasFreeSlot, emptyState, theme, width, height } = props;
   if (wishes.length === 0) return <EmptyBoard {...props} />;
 
-  const rowHeight = (height - 2 * VERTICAL_PADDING) / MAX_BOARD_ROW_COUNT;
+  const rowHeight = (height - 2 * VERTICAL_PADDING) / SLOT_COUNTS.BoardWidget;
+  const coverSize = Math.min(MAX_COVER_SIZE, rowHeight * 0.8);
+  const rowProps = { theme, width, height: rowHeight, coverSize };
   return (
     <FlexWidget style={{ ...FULL_SIZE, justifyContent: 'center' }}>
       {wishes.map((wish) => (
-        <BoardRow key={wish.url} wish={wish} theme={theme} height={rowHeight} />
+        <WishRow key={wish.url} wish={wish} {...rowProps} />
       ))}
+      {hasFreeSlot && <AddRow {...emptyState} {...rowProps} />}
     </FlexWidget>
   );
 }

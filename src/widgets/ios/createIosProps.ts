@@ -31,14 +31,13 @@ interface IosImageUris {
 
 /** In points. A layout is not told its size, so these fit the smallest iPhone. */
 const JAR_HEIGHTS = {
-  JarWidget: { wish: 92, emptyState: 72 },
+  JarWidget: { wish: 92, emptyState: 78 },
   BoardWidget: { wish: 30, emptyState: 100 },
 };
 
 /** A tinted or clear home screen replaces every color and keeps only its opacity. */
 const TINTED_COLORS = {
   background: TRANSPARENT,
-  surface: '#FFFFFF40',
   surfaceMuted: '#FFFFFF26',
   accentTint: '#FFFFFF26',
   accent: '#FFFFFF99',

@@ -12,12 +12,14 @@ export function renderBoardWidget(
   'widget';
   const ui = globalThis as unknown as WidgetGlobals;
   const { HStack, Image, Link, ProgressView, Rectangle, Spacer, Text, VStack, ZStack } = ui;
-  if (!props.styles) return <Spacer modifiers={[ui.containerBackground('clear', 'widget')]} />;
+  if (!props.styles)
+    return <Spacer modifiers={[ui.containerBackground('transparent', 'widget')]} />;
 
   const { widgetRenderingMode = 'fullColor', colorScheme = 'light' } = environment;
   const style = props.styles[widgetRenderingMode === 'fullColor' ? colorScheme : 'tinted'];
   const { colors, jars } = style;
-  const { wishes, emptyState } = props;
+  const { wishes, emptyState, hasFreeSlot } = props;
+  const rowFrame = ui.frame({ maxHeight: 56 });
 
   function renderShape(shape: JarShape, index: number): ReactElement {
     const { kind, width, height, cornerRadius } = shape;
@@ -50,22 +52,25 @@ export function renderBoardWidget(
     return <Text modifiers={modifiers}>{text}</Text>;
   }
 
+  function renderTile(color: string, content: ReactElement | null): ReactElement {
+    const modifiers = [
+      ui.frame({ width: 38, height: 38 }),
+      ui.background(color),
+      ui.clipShape('roundedRectangle', 10),
+    ];
+    return <ZStack modifiers={modifiers}>{content}</ZStack>;
+  }
+
   function renderCover({ photo }: WidgetWish, index: number): ReactElement {
+    if (photo.status === 'none') return renderTile(colors.accentTint, renderJar(jars[index]));
     const photoModifiers = [ui.resizable(), ui.widgetAccentedRenderingMode('fullColor')];
-    return (
-      <ZStack
-        modifiers={[
-          ui.frame({ width: 38, height: 38 }),
-          ui.background(photo.status === 'none' ? colors.accentTint : colors.surfaceMuted),
-          ui.clipShape('roundedRectangle', 10),
-        ]}
-      >
-        {photo.status === 'available' && <Image uiImage={photo.uri} modifiers={photoModifiers} />}
-        {photo.status === 'missing' && (
-          <Image systemName="photo" size={16} color={colors.textSecondary} />
-        )}
-        {photo.status === 'none' && renderJar(jars[index])}
-      </ZStack>
+    return renderTile(
+      colors.surfaceMuted,
+      photo.status === 'available' ? (
+        <Image uiImage={photo.uri} modifiers={photoModifiers} />
+      ) : (
+        <Image systemName="photo" size={16} color={colors.textSecondary} />
+      ),
     );
   }
 
@@ -92,7 +97,7 @@ export function renderBoardWidget(
         destination={wish.url}
         modifiers={[ui.accessibilityLabel(wish.accessibilityLabel)]}
       >
-        <HStack spacing={10} modifiers={[ui.frame({ maxHeight: 56 })]}>
+        <HStack spacing={10} modifiers={[rowFrame]}>
           {renderCover(wish, index)}
           <VStack alignment="leading" spacing={1}>
             <HStack spacing={0}>
@@ -105,6 +110,19 @@ export function renderBoardWidget(
             </HStack>
             {renderProgress(wish)}
           </VStack>
+        </HStack>
+      </Link>
+    );
+  }
+
+  function renderAddRow(): ReactElement {
+    const { url, message } = emptyState;
+    return (
+      <Link destination={url} modifiers={[ui.accessibilityLabel(message)]}>
+        <HStack spacing={10} modifiers={[rowFrame]}>
+          {renderTile(colors.accentTint, renderText('+', { size: 22 }, colors.accent, 1))}
+          {renderText(message, { size: 13 }, colors.textSecondary, 1)}
+          <Spacer minLength={0} />
         </HStack>
       </Link>
     );
@@ -140,6 +158,7 @@ export function renderBoardWidget(
       ]}
     >
       {wishes.length > 0 ? wishes.map(renderRow) : renderEmptyState()}
+      {wishes.length > 0 && hasFreeSlot && renderAddRow()}
     </VStack>
   );
 }

@@ -8,7 +8,8 @@ export function renderJarWidget(props: LayoutProps, environment: WidgetEnvironme
   'widget';
   const ui = globalThis as unknown as WidgetGlobals;
   const { HStack, Image, Rectangle, Spacer, Text, VStack, ZStack } = ui;
-  if (!props.styles) return <Spacer modifiers={[ui.containerBackground('clear', 'widget')]} />;
+  if (!props.styles)
+    return <Spacer modifiers={[ui.containerBackground('transparent', 'widget')]} />;
 
   const { widgetRenderingMode = 'fullColor', colorScheme = 'light' } = environment;
   const style = props.styles[widgetRenderingMode === 'fullColor' ? colorScheme : 'tinted'];
@@ -56,6 +57,13 @@ export function renderJarWidget(props: LayoutProps, environment: WidgetEnvironme
     />
   );
 
+  const sceneFade = ui.background({
+    type: 'linearGradient',
+    colors: [colors.background + '00', colors.background + '00', colors.background],
+    startPoint: { x: 0.5, y: 0 },
+    endPoint: { x: 0.5, y: 1 },
+  });
+
   const percent = wish && (
     <VStack modifiers={[ui.minimumScaleFactor(0.6), ui.padding({ bottom: 2 })]}>
       {renderText(
@@ -84,7 +92,11 @@ export function renderJarWidget(props: LayoutProps, environment: WidgetEnvironme
         modifiers={[ui.frame({ maxHeight: Infinity, alignment: 'bottom' })]}
       >
         {scene}
-        <HStack alignment="bottom" spacing={0} modifiers={[ui.padding({ horizontal: 15 })]}>
+        <HStack
+          alignment="bottom"
+          spacing={0}
+          modifiers={[ui.padding({ horizontal: 15 })].concat(scene ? sceneFade : [])}
+        >
           {jar && (
             <ZStack modifiers={[ui.frame({ width: jar.width, height: jar.height })]}>
               {jar.shapes.map(renderShape)}

@@ -11,7 +11,8 @@ export function renderPhotoWallWidget(
   'widget';
   const ui = globalThis as unknown as WidgetGlobals;
   const { HStack, Image, Link, Spacer, Text, VStack, ZStack } = ui;
-  if (!props.styles) return <Spacer modifiers={[ui.containerBackground('clear', 'widget')]} />;
+  if (!props.styles)
+    return <Spacer modifiers={[ui.containerBackground('transparent', 'widget')]} />;
 
   const { widgetRenderingMode = 'fullColor', colorScheme = 'light' } = environment;
   const style = props.styles[widgetRenderingMode === 'fullColor' ? colorScheme : 'tinted'];
@@ -39,14 +40,14 @@ export function renderPhotoWallWidget(
           ui.widgetAccentedRenderingMode('fullColor'),
           ui.aspectRatio({ ratio: 1, contentMode: 'fill' }),
           fullSize,
-          // A tinted pill is white, so it needs a darker photo behind it.
-          ui.opacity(widgetRenderingMode === 'fullColor' ? 1 : 0.55),
         ]}
       />
     );
   }
 
   function renderTile(wish: WidgetWish): ReactElement {
+    // A tinted home screen would draw both the pill and its text in white.
+    const hasPill = wish.hasTarget && widgetRenderingMode === 'fullColor';
     const pillModifiers = [
       ui.padding({ horizontal: 6, vertical: 2 }),
       ui.background(colors.surface),
@@ -61,7 +62,7 @@ export function renderPhotoWallWidget(
       >
         <ZStack alignment="bottomLeading" modifiers={[ui.clipShape('roundedRectangle', 15)]}>
           {renderPhoto(wish)}
-          {wish.hasTarget && (
+          {hasPill && (
             <HStack modifiers={pillModifiers}>
               {renderText(wish.percentText, { size: 11, weight: 'semibold' }, colors.text, 1)}
             </HStack>
