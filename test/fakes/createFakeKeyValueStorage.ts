@@ -6,7 +6,7 @@ const MAX_READ_BYTE_COUNT = 2 * 1024 * 1024;
 /** The share of its keys that a failing call still changes. On iOS a failed write stays readable. */
 export const APPLIED_FRACTIONS = [0, 0.5, 1] as const;
 
-export interface StorageFault {
+interface StorageFault {
   /** The number of calls that succeed before the failing one. */
   callIndex: number;
   appliedFraction: number;
@@ -70,5 +70,3 @@ export function createFakeKeyValueStorage(initialEntries: Iterable<[string, stri
   };
   return storage;
 }
-
-export type FakeKeyValueStorage = ReturnType<typeof createFakeKeyValueStorage>;
