@@ -80,7 +80,7 @@ export type ImportNotice =
   | { noticeCode: 'defaultCurrency'; count: number; currency: CurrencyCode }
   /** Several currencies share the symbol in the example text, which was read as currency. */
   | { noticeCode: 'ambiguousCurrency'; text: string; currency: CurrencyCode }
-  /** The file does not reveal its decimal separator. The example text was read as amountMinor. */
+  /** The file does not reveal what a separator means. The example text was read as amountMinor. */
   | { noticeCode: 'ambiguousAmount'; text: string; amountMinor: number; currency: CurrencyCode }
   /** The file does not reveal its day and month order. The example text was read as date. */
   | { noticeCode: 'ambiguousDate'; text: string; date: Timestamp }

@@ -4,9 +4,9 @@ import { exceedsLength, truncateText } from './textLength';
 
 export const MAX_ID_LENGTH = 100;
 
-/** A wish id is a segment of `app://wish/{id}`, where `new` opens the editor. */
+/** A wish id is a segment of `app://wish/{id}`, so it must need no escaping. */
 export function isUsableWishId(id: string): boolean {
-  return id.length <= MAX_ID_LENGTH && /^[\w-]+$/.test(id) && id !== 'new';
+  return id.length <= MAX_ID_LENGTH && /^[\w-]+$/.test(id);
 }
 
 /** Cuts a title that exceeds MAX_TITLE_LENGTH, and puts the whole title at the top of the notes. */

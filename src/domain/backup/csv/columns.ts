@@ -16,10 +16,12 @@ export const CSV_COLUMNS = [
   'createdAt',
 ] as const;
 
+export const TEXT_COLUMNS: readonly CsvColumn[] = ['title', 'category', 'notes'];
 export const AMOUNT_COLUMNS = ['target', 'saved'] as const;
 export const DATE_COLUMNS = ['reminderAt', 'createdAt'] as const;
 
 export type CsvColumn = (typeof CSV_COLUMNS)[number];
+export type AmountColumn = (typeof AMOUNT_COLUMNS)[number];
 
 interface HeaderCell {
   index: number;

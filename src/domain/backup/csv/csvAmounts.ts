@@ -11,7 +11,7 @@ export interface AmountFormat {
   isAssumed: boolean;
 }
 
-const EXPONENT_PATTERN = /^(\d)[.,](\d+)E\+(\d{2})$/i;
+const EXPONENT_PATTERN = /^(-?)(\d)(?:[.,](\d+))?E([+-]\d\d)$/i;
 
 function extractNumberText(text: string): string {
   return /[.,]?\d[\d.,]*/.exec(normalizeAmountText(text))?.[0] ?? '';
@@ -43,14 +43,16 @@ export function inferAmountFormat(
   return { decimalSeparator: hasCommaGroups ? '.' : fallbackSeparator, isAssumed: true };
 }
 
-/** Expands `1.20000E+03`. `1.2E+03` stays invalid, because the spreadsheet may have rounded it. */
+/** Rewrites the scientific format of spreadsheets, `1.20E+03`, as a plain decimal. */
 function expandExponent(text: string): string {
-  const [, firstDigit, fractionDigits = '', exponentText] = EXPONENT_PATTERN.exec(text) ?? [];
+  const [, sign, firstDigit, fractionDigits = '', exponentText] = EXPONENT_PATTERN.exec(text) ?? [];
+  if (firstDigit === undefined) return text;
   const exponent = Number(exponentText);
-  if (firstDigit === undefined || fractionDigits.length < exponent) return text;
-  const decimals = fractionDigits.slice(exponent);
-  // A fourth decimal prevents three decimals from being read as a digit group.
-  return `${firstDigit}${fractionDigits.slice(0, exponent)}.${decimals.padEnd(4, '0')}`;
+  const integerLength = 1 + Math.max(0, exponent);
+  const leadingZeros = '0'.repeat(Math.max(0, -exponent));
+  // At least four decimals, because exactly three could be read as a digit group.
+  const digits = `${leadingZeros}${firstDigit}${fractionDigits}`.padEnd(integerLength + 4, '0');
+  return `${sign}${digits.slice(0, integerLength)}.${digits.slice(integerLength)}`;
 }
 
 /** A dash stands for zero in the accounting format (`$ -`) and in German prices (`49,- €`). */

@@ -12,7 +12,7 @@ export interface RowCurrency {
 }
 
 /** Abbreviations in a header such as `Price (incl. VAT)` that look like currency codes. */
-const PRICE_REMARK_PATTERN = /\b(?:VAT|TAX|GST|TTC|TVA|IVA|UVP|RRP|NET|INC|EST|AVG|MIN|MAX)\b/g;
+const PRICE_REMARK_PATTERN = /\b(?:VAT|TAX|GST|TTC|TVA|IVA|UVP|RRP|NET|INC|EST|AVG|MIN|MAX|PER)\b/g;
 
 /** An amount names its own currency, or else leaves that to its header. */
 function listMarkerTexts(columns: ColumnMap, row: CsvRow, defaultCurrency: CurrencyCode): string[] {

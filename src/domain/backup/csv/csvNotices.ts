@@ -1,37 +1,50 @@
+import uniqBy from 'lodash/uniqBy';
+
 import { getMinorUnits } from '../../money/currency';
 import type { ImportNotice } from '../importResult';
+import { AMOUNT_COLUMNS } from './columns';
 import { isAmbiguousAmount } from './csvAmounts';
 import { isAmbiguousCurrency } from './csvCurrency';
 import { hasAmbiguousYear, isAmbiguousDate } from './csvDates';
 import { getCellText, listIgnoredColumns, type CsvTable } from './csvTable';
 import type { FileFormat, WishRow } from './parseWishRow';
+import { findSplitAmount } from './shiftedRows';
 
 function findAmbiguousCurrency(
   wishRows: readonly WishRow[],
   { defaultCurrency }: FileFormat,
 ): ImportNotice | null {
-  for (const { rowCurrency } of wishRows) {
-    const { currency, markerTexts } = rowCurrency;
-    const [text] = markerTexts;
-    if (text && currency !== defaultCurrency && isAmbiguousCurrency(rowCurrency)) {
-      return { noticeCode: 'ambiguousCurrency', text, currency };
+  const rowCurrencies = wishRows
+    .map(({ rowCurrency }) => rowCurrency)
+    .filter(({ currency }) => currency !== defaultCurrency);
+  const example = uniqBy(rowCurrencies, ({ markerTexts }) =>
+    markerTexts.join().replace(/\d/g, ''),
+  ).find(isAmbiguousCurrency);
+  if (!example) return null;
+  const [text = ''] = example.markerTexts;
+  return { noticeCode: 'ambiguousCurrency', text, currency: example.currency };
+}
+
+/** Finds an amount whose separator was assumed, or whose decimals may be in the next cell. */
+function findAmbiguousAmount(
+  table: CsvTable,
+  wishRows: readonly WishRow[],
+  { amountFormat }: FileFormat,
+): ImportNotice | null {
+  for (const { source, fields, savedMinor } of wishRows) {
+    for (const column of AMOUNT_COLUMNS) {
+      const { currency } = fields;
+      const amountMinor = column === 'saved' ? savedMinor : (fields.targetMinor ?? 0);
+      const notice = { noticeCode: 'ambiguousAmount', amountMinor, currency } as const;
+
+      const splitAmount = findSplitAmount(table, source, column);
+      if (splitAmount?.nextColumnType === 'text') return { ...notice, text: splitAmount.text };
+      const text = getCellText(table.columns, source, column);
+      const mayHaveDecimals = amountFormat.isAssumed && getMinorUnits(currency) > 0;
+      if (mayHaveDecimals && isAmbiguousAmount(text)) return { ...notice, text };
     }
   }
   return null;
-}
-
-function findAmbiguousAmount(
-  wishRows: readonly WishRow[],
-  { columns, amountFormat }: FileFormat,
-): ImportNotice | null {
-  if (!amountFormat.isAssumed) return null;
-  const example = wishRows
-    .flatMap(({ source, fields: { currency, targetMinor }, savedMinor }) => [
-      { text: getCellText(columns, source, 'target'), amountMinor: targetMinor ?? 0, currency },
-      { text: getCellText(columns, source, 'saved'), amountMinor: savedMinor, currency },
-    ])
-    .find(({ text, currency }) => getMinorUnits(currency) > 0 && isAmbiguousAmount(text));
-  return example ? { noticeCode: 'ambiguousAmount', ...example } : null;
 }
 
 function findAmbiguousDate(
@@ -66,7 +79,7 @@ export function listCsvNotices(
       ? { noticeCode: 'defaultCurrency', count: unmarkedRows.length, currency }
       : null,
     findAmbiguousCurrency(wishRows, fileFormat),
-    findAmbiguousAmount(wishRows, fileFormat),
+    findAmbiguousAmount(table, wishRows, fileFormat),
     findAmbiguousDate(wishRows, fileFormat),
     shortenedRows.length > 0
       ? { noticeCode: 'titlesShortened', count: shortenedRows.length }

@@ -3,7 +3,14 @@ import findLast from 'lodash/findLast';
 import maxBy from 'lodash/maxBy';
 
 import { isPlaceholder, isTotalLabel } from './cellKeywords';
-import { AMOUNT_COLUMNS, CSV_COLUMNS, mapColumns, type ColumnMap, type CsvColumn } from './columns';
+import {
+  AMOUNT_COLUMNS,
+  CSV_COLUMNS,
+  mapColumns,
+  TEXT_COLUMNS,
+  type ColumnMap,
+  type CsvColumn,
+} from './columns';
 import { unescapeFormula } from './formulaEscape';
 import { splitRows, type CsvRow } from './splitRows';
 import { MAX_WISH_COUNT } from '../../limits';
@@ -26,14 +33,13 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 20_000;
 /** Enough rows to tell that a file exceeds MAX_WISH_COUNT, wherever its header and total are. */
 const MAX_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + MAX_WISH_COUNT + 2;
-const FREE_TEXT_COLUMNS: readonly CsvColumn[] = ['title', 'category', 'notes'];
 const TOTAL_COLUMNS: readonly CsvColumn[] = [...AMOUNT_COLUMNS, 'currency'];
 
 /** Returns '' for a column that the file or the row lacks. */
 export function getCellText(columns: ColumnMap, row: CsvRow, column: CsvColumn): string {
   const headerCell = columns[column];
   const text = unescapeFormula((headerCell && row.cells[headerCell.index]) ?? '').trim();
-  return isPlaceholder(text) && !FREE_TEXT_COLUMNS.includes(column) ? '' : text;
+  return isPlaceholder(text) && !TEXT_COLUMNS.includes(column) ? '' : text;
 }
 
 function countColumns({ columns }: CsvHeader): number {
@@ -122,9 +128,12 @@ export function findCsvTable(fileText: string): CsvTable | null {
 
 /** Names the unknown columns that hold values. A column without a header is named `#3`. */
 export function listIgnoredColumns({ headerRow, columns, rows }: CsvTable): string[] {
-  const filledIndexes = new Set(
-    rows.flatMap(({ cells }) => cells.flatMap((cell, index) => (cell ? [index] : []))),
-  );
+  const filledIndexes = new Set<number>();
+  for (const { cells } of rows) {
+    cells.slice(0, headerRow.cells.length).forEach((cell, index) => {
+      if (cell !== '') filledIndexes.add(index);
+    });
+  }
   for (const { index } of Object.values(columns)) filledIndexes.delete(index);
   return headerRow.cells.flatMap((text, index) =>
     filledIndexes.has(index) ? [text || `#${index + 1}`] : [],
