@@ -5,6 +5,7 @@ import { AppProviders } from '@/features/startup/components/AppProviders';
 import { createRuntime } from '@/features/startup/services/createRuntime';
 
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { advanceTimers } from './interactions';
 
 interface RenderOptions {
   data?: AppData;
@@ -28,9 +29,8 @@ export async function renderApp({
     wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
   });
 
-  /** Finishes pending saves, their listeners and short animations. Toasts stay visible. */
   async function waitUntilIdle() {
-    await act(() => jest.advanceTimersByTimeAsync(300));
+    await advanceTimers();
     await act(() => runtime.store.waitUntilIdle());
   }
 

@@ -65,10 +65,13 @@ export function createFormatter(locale: string): Formatter {
     },
     formatPercent: (percent) => getPercentFormat().format(percent / 100),
     formatCount: (count) => getDecimalFormat().format(count),
-    formatFileSize: (byteCount) =>
-      byteCount < 1e6
-        ? `${getDecimalFormat().format(Math.ceil(byteCount / 1e3))} KB`
-        : `${getDecimalFormat().format(byteCount / 1e6)} MB`,
+    formatFileSize(byteCount) {
+      // French counts in octets.
+      const unit = locale.startsWith('fr') ? 'o' : 'B';
+      if (byteCount >= 1e9) return `${getDecimalFormat().format(byteCount / 1e9)} G${unit}`;
+      if (byteCount >= 1e6) return `${getDecimalFormat().format(byteCount / 1e6)} M${unit}`;
+      return `${getDecimalFormat().format(Math.ceil(byteCount / 1e3))} K${unit}`;
+    },
     formatDate: createYearAwareFormat({ month: 'short', day: 'numeric' }),
     formatDateTime: createYearAwareFormat({
       weekday: 'short',

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import {
+  StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -33,19 +34,12 @@ export function TextInput({
       selectionHandleColor={colors.accent}
       selectionColor={`${colors.accent}99`}
       keyboardAppearance={scheme}
-      style={[
-        {
-          fontSize,
-          fontWeight,
-          letterSpacing,
-          color: colors.text,
-          minWidth: TOUCH_TARGET_SIZE,
-          minHeight: TOUCH_TARGET_SIZE,
-          padding: 0,
-        },
-        style,
-      ]}
+      style={[styles.input, { fontSize, fontWeight, letterSpacing, color: colors.text }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, padding: 0 },
+});

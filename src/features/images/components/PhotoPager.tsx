@@ -26,9 +26,10 @@ export function PhotoPager({
   const { t } = useLocalizer();
   const { documentFiles } = useServices();
   const { width } = useWindowDimensions();
+  const [height, setHeight] = useState<number>();
   const [pageIndex, setPageIndex] = useState(initialIndex);
   return (
-    <View style={styles.pager}>
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.pager}>
       <FlatList
         horizontal
         pagingEnabled
@@ -45,7 +46,7 @@ export function PhotoPager({
             <Touchable
               aria-label={label}
               onPress={() => onPressPhoto(index)}
-              style={[styles.page, { width }]}
+              style={{ width, height }}
             >
               <Photo uri={documentFiles.resolveUri(path)} label={label} contentFit={contentFit} />
             </Touchable>
@@ -65,7 +66,6 @@ export function PhotoPager({
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
-  page: { flexGrow: 1 },
   dots: {
     position: 'absolute',
     bottom: SPACING.md,
