@@ -24,6 +24,7 @@ export default defineConfig({
     permissions: ['camera'],
     launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
   },
+  projects: [{ name: 'e2e' }, { name: 'screenshots', testMatch: 'screenshots.capture.ts' }],
   webServer: {
     command: `sirv ${previewDirectory} --single --quiet --host localhost --port ${port}`,
     url: `http://localhost:${port}`,

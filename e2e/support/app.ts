@@ -8,9 +8,13 @@ export async function openApp(page: Page, path = '/') {
   await page.waitForFunction(() => window.brimfulDev);
 }
 
+export async function loadData(page: Page, data: Partial<AppData>) {
+  await page.evaluate((appData) => window.brimfulDev.loadData(appData), buildData(data));
+}
+
 export async function openAppWithData(page: Page, data: Partial<AppData>) {
   await openApp(page);
-  await page.evaluate((appData) => window.brimfulDev.loadData(appData), buildData(data));
+  await loadData(page, data);
 }
 
 export async function openAppWithSampleData(page: Page) {
