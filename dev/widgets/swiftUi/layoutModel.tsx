@@ -17,7 +17,8 @@ export interface Environment {
 }
 
 export interface Box extends Size {
-  content: ReactNode;
+  /** Deferred, because a stack lays out each child several times to measure it. */
+  renderContent(): ReactNode;
 }
 
 /** As in SwiftUI, a parent proposes a size and the view chooses its own. */
@@ -43,18 +44,18 @@ export function alignBox(child: Size, parent: Size, alignment = 'center'): CSSPr
 }
 
 export function renderBox(
-  { width, height, content }: Box,
+  { width, height, renderContent }: Box,
   style: CSSProperties,
-  key = 0,
+  key?: number,
 ): ReactElement {
   return (
     <div key={key} style={{ position: 'absolute', width, height, ...style }}>
-      {content}
+      {renderContent()}
     </div>
   );
 }
 
 /** Returns a box of the same size, with style applied to its bounds. */
 export function styleBox(box: Box, style: CSSProperties): Box {
-  return { ...box, content: renderBox(box, style) };
+  return { ...box, renderContent: () => renderBox(box, style) };
 }

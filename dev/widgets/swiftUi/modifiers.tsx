@@ -33,13 +33,13 @@ function mapContent(createContent: (box: Box) => ReactNode): Modifier {
     ...view,
     layOut(proposal, environment) {
       const box = view.layOut(proposal, environment);
-      return { ...box, content: createContent(box) };
+      return { ...box, renderContent: () => createContent(box) };
     },
   });
 }
 
 function applyStyle(style: CSSProperties): Modifier {
-  return mapContent((box) => styleBox(box, style).content);
+  return mapContent((box) => renderBox(box, style));
 }
 
 function setEnvironment(values: Partial<Environment>): Modifier {
@@ -69,7 +69,7 @@ function applyFrame({ width, height, alignment, ...limits }: FrameOptions): Modi
         width: clamp(proposal.width, minWidth ?? child.width, maxWidth ?? child.width),
         height: clamp(proposal.height, minHeight ?? child.height, maxHeight ?? child.height),
       };
-      return { ...size, content: renderBox(child, alignBox(child, size, alignment)) };
+      return { ...size, renderContent: () => renderBox(child, alignBox(child, size, alignment)) };
     },
   });
 }
@@ -88,8 +88,8 @@ function applyPadding(options: PaddingOptions): Modifier {
         { width: Math.max(0, width - 2 * left), height: Math.max(0, height - top - bottom) },
         environment,
       );
-      const content = renderBox(child, { left, top });
-      return { width: child.width + 2 * left, height: child.height + top + bottom, content };
+      const renderContent = (): ReactNode => renderBox(child, { left, top });
+      return { width: child.width + 2 * left, height: child.height + top + bottom, renderContent };
     },
   });
 }
@@ -108,8 +108,8 @@ function applyStroke({ content: color, style, shape, cornerRadius }: StrokeOptio
   const boxShadow = `inset 0 0 0 ${style.lineWidth}px ${color}`;
   return mapContent((box) => (
     <>
-      {box.content}
-      {renderBox({ ...box, content: null }, { borderRadius, boxShadow })}
+      {box.renderContent()}
+      {renderBox({ ...box, renderContent: () => null }, { borderRadius, boxShadow })}
     </>
   ));
 }
@@ -150,11 +150,11 @@ export const MODIFIERS = {
     mapContent((box) => (
       <>
         <a href={url} aria-label={url} />
-        {box.content}
+        {box.renderContent()}
       </>
     )),
   accessibilityLabel: (label: string) =>
-    mapContent((box) => <div title={label}>{box.content}</div>),
+    mapContent((box) => <div title={label}>{box.renderContent()}</div>),
 
   accessibilityElement: ignoreModifier,
   containerBackground: ignoreModifier,

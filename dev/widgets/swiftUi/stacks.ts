@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import type { ReactNode } from 'react';
 
 import {
   alignBox,
@@ -30,10 +31,9 @@ export function createOverlayStack({ children, alignment }: StackProps): View {
     layOut(proposal, environment) {
       const boxes = children.map((child) => child.layOut(proposal, environment));
       const size = getLargestSize(boxes);
-      const content = boxes.map((box, index) =>
-        renderBox(box, alignBox(box, size, alignment), index),
-      );
-      return { ...size, content };
+      const renderContent = (): ReactNode =>
+        boxes.map((box, index) => renderBox(box, alignBox(box, size, alignment), index));
+      return { ...size, renderContent };
     },
   };
 }
@@ -51,7 +51,12 @@ function distributeLength(
   function layOutChild(child: View, length: number): Box {
     if (child.spacerMinLength === undefined)
       return child.layOut({ ...proposal, [axis]: length }, environment);
-    return { width: 0, height: 0, [axis]: Math.max(child.spacerMinLength, length), content: null };
+    return {
+      width: 0,
+      height: 0,
+      [axis]: Math.max(child.spacerMinLength, length),
+      renderContent: () => null,
+    };
   }
 
   const items = children.map((child) => ({
@@ -86,11 +91,12 @@ export function createLinearStack(
       const childProposal = { ...proposal, [axis]: proposal[axis] - totalSpacing };
       const boxes = distributeLength(axis, children, childProposal, environment);
       const size = { ...getLargestSize(boxes), [axis]: sumBy(boxes, axis) + totalSpacing };
-      const content = boxes.map((box, index) => {
-        const offset = sumBy(boxes.slice(0, index), axis) + spacing * index;
-        return renderBox(box, { ...alignBox(box, size, alignment), [offsetName]: offset }, index);
-      });
-      return { ...size, content };
+      const renderContent = (): ReactNode =>
+        boxes.map((box, index) => {
+          const offset = sumBy(boxes.slice(0, index), axis) + spacing * index;
+          return renderBox(box, { ...alignBox(box, size, alignment), [offsetName]: offset }, index);
+        });
+      return { ...size, renderContent };
     },
   };
 }

@@ -28,7 +28,7 @@ function layOutText(text: string, proposal: Size, environment: Environment): Box
   const fontSize = environment.fontSize * scale;
   const width = Math.min(fullWidth, proposal.width);
   return styleBox(
-    { width, height: lineCount * fontSize * LINE_HEIGHT_RATIO, content: text },
+    { width, height: lineCount * fontSize * LINE_HEIGHT_RATIO, renderContent: () => text },
     {
       color,
       font: `${fontWeight} ${fontSize}px/${LINE_HEIGHT_RATIO} Inter`,
@@ -48,11 +48,11 @@ export const VIEWS = {
   Spacer: ({ minLength = 8 }): View => ({
     priority: -Infinity,
     spacerMinLength: minLength,
-    layOut: (proposal) => ({ ...proposal, content: null }),
+    layOut: (proposal) => ({ ...proposal, renderContent: () => null }),
   }),
   Rectangle: (): View => ({
     layOut: (proposal, { color }) =>
-      styleBox({ ...proposal, content: null }, { background: color }),
+      styleBox({ ...proposal, renderContent: () => null }, { background: color }),
   }),
   Text: ({ children }: { children: string[] }): View => ({
     layOut: (proposal, environment) => layOutText(children.join(''), proposal, environment),
@@ -60,13 +60,13 @@ export const VIEWS = {
   Link: (props: StackProps & { destination: string }): View => ({
     layOut(proposal, environment) {
       const box = createOverlayStack(props).layOut(proposal, environment);
-      return { ...box, content: <a href={props.destination}>{box.content}</a> };
+      return { ...box, renderContent: () => <a href={props.destination}>{box.renderContent()}</a> };
     },
   }),
   ProgressView: ({ value }: { value: number }): View => ({
     layOut({ width }, { tint }) {
       const fill = styleBox(
-        { width: width * value, height: 4, content: null },
+        { width: width * value, height: 4, renderContent: () => null },
         { background: tint, borderRadius: 2 },
       );
       return styleBox({ ...fill, width }, { background: '#78788033', borderRadius: 2 });
@@ -77,8 +77,12 @@ export const VIEWS = {
     layOut(proposal) {
       const { uiImage, size, color } = props;
       return uiImage
-        ? { ...proposal, content: <img src={uiImage} alt="" style={proposal} /> }
-        : { width: size, height: size, content: <ImageIcon size={size} color={color} /> };
+        ? { ...proposal, renderContent: () => <img src={uiImage} alt="" style={proposal} /> }
+        : {
+            width: size,
+            height: size,
+            renderContent: () => <ImageIcon size={size} color={color} />,
+          };
     },
   }),
 };
