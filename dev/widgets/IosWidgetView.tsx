@@ -54,5 +54,5 @@ export function IosWidgetView({
     `return ${IOS_LAYOUTS[widgetName]}`,
   );
   const view: View = evaluateLayout(...Object.values(LAYOUT_SCOPE))(widgetProps, environment);
-  return view.layOut(size, ROOT_ENVIRONMENT).content;
+  return view.layOut(size, ROOT_ENVIRONMENT).renderContent();
 }

@@ -50,6 +50,12 @@ export function JarWidget(props: AndroidWidgetProps): ReactElement {
   const fontSize = Math.min(width, height) < 140 ? 11 : 14;
   const padding = fontSize;
   const captionStyle = { fontSize: fontSize - 1, color: theme.colors.textSecondary };
+  // Android shrinks text to fit only within a fixed width and height.
+  const shrinkingLine = {
+    adjustsFontSizeToFit: true,
+    width: 'match_parent',
+    height: fontSize * 1.35,
+  } as const;
   const minTextHeight = fontSize * 2.5 + padding;
   return (
     <FlexWidget {...createLinkProps(wish ?? emptyState)} style={FULL_SIZE}>
@@ -59,19 +65,13 @@ export function JarWidget(props: AndroidWidgetProps): ReactElement {
       <FlexWidget style={{ width, padding, paddingTop: 2 }}>
         <Label
           text={(wish ?? emptyState).title}
+          {...(!wish && shrinkingLine)}
           fontSize={fontSize}
           fontWeight="600"
           color={theme.colors.text}
         />
         {wish ? (
-          // Android shrinks text to fit only within a fixed width and height.
-          <Label
-            text={wish.remainingText}
-            {...captionStyle}
-            adjustsFontSizeToFit
-            width="match_parent"
-            height={fontSize * 1.3}
-          />
+          <Label text={wish.remainingText} {...captionStyle} {...shrinkingLine} />
         ) : (
           <Label text={emptyState.message} {...captionStyle} maxLines={2} />
         )}
