@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
@@ -12,7 +10,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', lang: 'en', favicon: path.join(__dirname, '../assets/icons/app.png') },
+  web: { output: 'single' },
 };
 
 export default config;

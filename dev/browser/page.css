@@ -1,3 +1,17 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
 html {
   color-scheme: light dark;
   -webkit-font-smoothing: antialiased;

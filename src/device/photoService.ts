@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -8,28 +8,11 @@ import {
 
 import { deleteIfExists } from './files/localFiles';
 import type { PhotoService } from './interfaces/PhotoService';
-import { JPEG_QUALITY, limitPhotoSize } from './photoFormat';
+import { limitPhotoSize } from './photoFormat';
+import { transformImage } from './transformImage';
 
 function listUris(result: ImagePickerResult): string[] {
   return result.canceled ? [] : result.assets.map((asset) => asset.uri);
-}
-
-/** The manipulator keeps only pixels, so the result has no EXIF or GPS data. */
-async function renderJpeg(sourceUri: string): Promise<File> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  // A decoded photo holds tens of megabytes, which must not wait for garbage collection.
-  try {
-    const originalImage = await context.renderAsync();
-    context.resize(limitPhotoSize(originalImage));
-    originalImage.release();
-    const resizedImage = await context.renderAsync();
-    const { uri } = await resizedImage
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-      .finally(() => resizedImage.release());
-    return new File(uri);
-  } finally {
-    context.release();
-  }
 }
 
 export const photoService: PhotoService = {
@@ -49,10 +32,8 @@ export const photoService: PhotoService = {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? listUris(result) : [];
   },
-  async convertToJpeg(temporaryUri) {
-    const jpegFile = await renderJpeg(temporaryUri).finally(() =>
-      deleteIfExists(new File(temporaryUri)),
-    );
-    return jpegFile.bytes().finally(() => deleteIfExists(jpegFile));
-  },
+  convertToJpeg: (temporaryUri) =>
+    transformImage(temporaryUri, SaveFormat.JPEG, (context, image) =>
+      context.resize(limitPhotoSize(image)),
+    ).finally(() => deleteIfExists(new File(temporaryUri))),
 };

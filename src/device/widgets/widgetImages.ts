@@ -1,11 +1,6 @@
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
-import {
-  ImageManipulator,
-  type ImageManipulatorContext,
-  type ImageRef,
-  SaveFormat,
-} from 'expo-image-manipulator';
+import { Paths } from 'expo-file-system';
+import { type ImageManipulatorContext, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import type { ThemeName } from '@/domain/settings';
 import type { Snapshot } from '@/domain/snapshot/Snapshot';
@@ -14,33 +9,11 @@ import { SCENES } from '@/theme/scenes';
 import { listWidgetPhotoPaths } from '@/widgets/selectWidgetWishes';
 
 import type { WidgetImage } from './widgetImageFiles';
-import { deleteIfExists } from '../files/localFiles';
 import type { FileStore } from '../interfaces/FileStore';
-import { JPEG_QUALITY } from '../photoFormat';
+import { transformImage } from '../transformImage';
 
 /** An image much larger than its widget makes WidgetKit draw a blank widget. */
 const IMAGE_HEIGHT_PIXELS = 384;
-
-async function transformImage(
-  sourceUri: string,
-  format: SaveFormat,
-  applyTransforms: (context: ImageManipulatorContext, originalImage: ImageRef) => void,
-): Promise<Uint8Array> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  try {
-    const originalImage = await context.renderAsync();
-    applyTransforms(context, originalImage);
-    originalImage.release();
-    const image = await context.renderAsync();
-    const { uri } = await image
-      .saveAsync({ format, compress: JPEG_QUALITY })
-      .finally(() => image.release());
-    const file = new File(uri);
-    return await file.bytes().finally(() => deleteIfExists(file));
-  } finally {
-    context.release();
-  }
-}
 
 function cropToThumbnail(context: ImageManipulatorContext, { width, height }: ImageRef): void {
   const edge = Math.min(width, height);
