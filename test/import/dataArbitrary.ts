@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { normalizeCategoryName } from '@/domain/categories/categoryNames';
 import { MAX_AMOUNT_MINOR } from '@/domain/limits';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
