@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Download from 'lucide-react-native/icons/download';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useShowToast } from '@/components/toast/ToastProvider';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { ExportFormat } from '@/device/interfaces/SharingService';
-import { useRuntime } from '@/features/startup/hooks/useRuntime';
+import { useAppData, useRuntime } from '@/features/startup/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 
 import { ExportProgressRow } from './ExportProgressRow';
@@ -27,11 +27,17 @@ export function BackupSection(): ReactElement {
   const pickImportFile = usePickImportFile();
   const { percent, runExport, cancelExport } = useExportTask();
   const [activeFormat, setActiveFormat] = useState<ExportFormat | null>(null);
+  const hasWishes = useAppData((data) => data.wishes.length > 0);
+
+  // An export that outlived Delete all data would leave a copy of that data in the cache.
+  useEffect(() => {
+    if (!hasWishes) cancelExport();
+  }, [hasWishes, cancelExport]);
 
   function startExport(format: ExportFormat): void {
-    const { data } = store.state.getState();
     // An empty export has the same name as an earlier one of the day, and could overwrite it.
-    if (data.wishes.length === 0) return showToast({ message: t('backup.export.empty') });
+    if (!hasWishes) return showToast({ message: t('backup.export.empty'), isError: true });
+    const { data } = store.state.getState();
     void runExport(async (reportProgress) => {
       setActiveFormat(format);
       const { missingPhotoCount: count } = await exportData(services, data, format, reportProgress);

@@ -11,13 +11,16 @@ const COLLECTION_NAMES: readonly CollectionName[] = ['wishes', 'deposits', 'cate
 
 export function ImportCounts({ parsed }: { parsed: ParsedImport }): ReactElement {
   const { t, formatCount } = useLocalizer();
+  const hasLongCount = COLLECTION_NAMES.some((name) => parsed[name].length >= 1000);
   return (
     <View style={styles.row}>
       {COLLECTION_NAMES.map((name) => (
         <Card key={name} accessible testID={`import-count-${name}`} style={styles.card}>
-          <Text variant="screenTitle">{formatCount(parsed[name].length)}</Text>
+          <Text variant={hasLongCount ? 'heading' : 'screenTitle'}>
+            {formatCount(parsed[name].length)}
+          </Text>
           <Text variant="caption" color="textSecondary">
-            {t(`backup.import.collections.${name}`)}
+            {t(`backup.import.collections.${name}`, { count: parsed[name].length })}
           </Text>
         </Card>
       ))}
@@ -28,5 +31,5 @@ export function ImportCounts({ parsed }: { parsed: ParsedImport }): ReactElement
 const styles = StyleSheet.create({
   // The cards wrap when a long count, a long label or large text needs more than a third.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  card: { flexGrow: 1, minWidth: '31%', gap: 0, padding: SPACING.md },
+  card: { flexGrow: 1, minWidth: '28%', gap: 0, padding: SPACING.md },
 });

@@ -19,7 +19,6 @@ import { ImportWarnings } from './ImportWarnings';
 import { useApplyImport } from '../hooks/useApplyImport';
 import { usePickImportFile } from '../hooks/usePickImportFile';
 import type { ImportMode } from '../services/applyImport';
-import { formatApplyError } from '../services/importMessages';
 import type { ImportSource } from '../services/importSource';
 import type { ImportContent } from '../services/readImport';
 
@@ -31,12 +30,11 @@ interface ImportFormProps {
 /** Shows what a readable file holds, and imports it in the chosen mode. */
 export function ImportForm({ source, content }: ImportFormProps): ReactElement {
   const { parsed } = content;
-  const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t } = useLocalizer();
   const { store } = useRuntime();
   const { data, loadErrorCode } = useStore(store.state);
   const pickImportFile = usePickImportFile();
-  const { percent, errorCode, startImport } = useApplyImport(content);
+  const { percent, errorMessage, startImport } = useApplyImport(content);
   const [mode, setMode] = useState<ImportMode>(source.kind === 'picked' ? 'merge' : 'replace');
   const newWishCount = useMemo(() => planMerge(data, parsed).newWishIds.length, [data, parsed]);
 
@@ -59,13 +57,9 @@ export function ImportForm({ source, content }: ImportFormProps): ReactElement {
 
   return (
     <ImportLayout footer={footer}>
-      {errorCode && (
+      {errorMessage !== null && (
         <View accessible role="alert">
-          <Banner
-            tone="danger"
-            icon={CircleAlert}
-            message={formatApplyError(localizer, errorCode, data.settings.defaultCurrency)}
-          />
+          <Banner tone="danger" icon={CircleAlert} message={errorMessage} />
         </View>
       )}
       {isReadOnly && (

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useShowToast } from '@/components/toast/ToastProvider';
+import { DEFAULT_WISH_QUERY } from '@/domain/wishes/deriveWishList';
 import { useExclusiveAction } from '@/features/forms/hooks/useExclusiveAction';
+import { useWishQuery } from '@/features/home/components/WishQueryProvider';
 import { useRuntime } from '@/features/startup/hooks/useRuntime';
 import { getLocalizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/LocalizerContext';
@@ -15,13 +18,14 @@ import {
   countReplacedRecords,
   type ImportMode,
 } from '../services/applyImport';
+import { formatApplyError } from '../services/importMessages';
 import type { ImportContent } from '../services/readImport';
 
 interface ImportTask {
   /** Null while no import runs. */
   percent: number | null;
   /** Why the last attempt failed. */
-  errorCode: ApplyErrorCode | null;
+  errorMessage: string | null;
   startImport: (mode: ImportMode, importedWishCount: number) => Promise<void>;
 }
 
@@ -29,10 +33,12 @@ interface ImportTask {
 export function useApplyImport(content: ImportContent): ImportTask {
   const runtime = useRuntime();
   const { services, store } = runtime;
-  const { t } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { updateQuery } = useWishQuery();
   const showToast = useShowToast();
   const { percent, runTask } = useProgressTask();
-  const [errorCode, setErrorCode] = useState<ApplyErrorCode | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function confirmReplacement(): Promise<boolean> {
     const counts = countReplacedRecords(store.state.getState().data, content);
@@ -53,14 +59,23 @@ export function useApplyImport(content: ImportContent): ImportTask {
   function reportSuccess(importedWishCount: number): void {
     // Replace all may have changed the language.
     const { language } = store.state.getState().data.settings;
-    const localizer = getLocalizer(resolveLocale(language, services.system.getLocales()));
+    const nextLocalizer = getLocalizer(resolveLocale(language, services.system.getLocales()));
+    // An earlier search or filter could hide the imported wishes.
+    updateQuery(DEFAULT_WISH_QUERY);
     services.haptics.playHaptic('save');
-    showToast({ message: localizer.t('backup.import.done', { count: importedWishCount }) });
+    showToast({ message: nextLocalizer.t('backup.import.done', { count: importedWishCount }) });
+  }
+
+  function reportFailure(errorCode: ApplyErrorCode): void {
+    const { defaultCurrency } = store.state.getState().data.settings;
+    const message = formatApplyError(localizer, errorCode, defaultCurrency);
+    setErrorMessage(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }
 
   const startImport = useExclusiveAction(async (mode: ImportMode, importedWishCount: number) => {
     if (mode === 'replace' && !(await confirmReplacement())) return;
-    setErrorCode(null);
+    setErrorMessage(null);
     await runTask(async (reportProgress, signal) => {
       const result = await applyImport(runtime, content, mode, reportProgress);
       if (result.isSaved) {
@@ -69,10 +84,10 @@ export function useApplyImport(content: ImportContent): ImportTask {
       } else if (signal.aborted) {
         showToast({ message: t('backup.import.cancelled') });
       } else {
-        setErrorCode(result.errorCode);
+        reportFailure(result.errorCode);
       }
     });
   });
 
-  return { percent, errorCode, startImport };
+  return { percent, errorMessage, startImport };
 }

@@ -64,7 +64,7 @@ export function countReplacedRecords(
  * change. No existing file is touched before that commit, and a failure deletes the new files.
  */
 export async function applyImport(
-  { services, store }: Runtime,
+  { services, store, imageCleaner }: Runtime,
   content: ImportContent,
   mode: ImportMode,
   reportProgress: ProgressReporter,
@@ -73,45 +73,47 @@ export async function applyImport(
   const { data } = store.state.getState();
   const needsBackup = mode === 'replace' && data.wishes.length > 0;
   const backupStartFraction = needsBackup ? 0.5 : 1;
-  const createdPaths: string[] = [];
+  const copiedImages: WishImage[] = [];
+  let backupPath: string | undefined;
 
-  async function copyPhotos(): Promise<WishImage[]> {
+  async function copyPhotos(): Promise<void> {
     const photos = selectPhotos(data, content, mode);
-    const images: WishImage[] = [];
-    for (const photo of photos) {
-      await reportProgress((images.length / photos.length) * backupStartFraction);
+    for (const [index, { wishId, readBytes }] of photos.entries()) {
+      await reportProgress((index / photos.length) * backupStartFraction);
       const path = createImagePath(createId);
-      await documentFiles.writeFile(path, await photo.readBytes());
-      createdPaths.push(path);
-      images.push({ wishId: photo.wishId, path });
+      await documentFiles.writeFile(path, await readBytes());
+      copiedImages.push({ wishId, path });
     }
-    return images;
   }
 
   async function writeBackup(): Promise<void> {
     await reportProgress(backupStartFraction);
-    const path = await createBackupPath(services, 'beforeReplace', data);
     const reportBackupProgress = scaleProgress(reportProgress, backupStartFraction, 1);
-    await documentFiles.streamFile(path, async (appendBytes) => {
+    backupPath = await createBackupPath(services, 'beforeReplace', data);
+    await documentFiles.streamFile(backupPath, async (appendBytes) => {
       await writeArchive(services, data, appendBytes, reportBackupProgress);
     });
-    createdPaths.push(path);
+  }
+
+  async function commitRecords(): Promise<ApplyResult> {
+    await reportProgress(1);
+    // A widget can open the deposit sheet during an import, and the backup would lack that deposit.
+    if (store.state.getState().data !== data) return { isSaved: false, errorCode: 'dataChanged' };
+    const parsed = attachImages(content.parsed, copiedImages);
+    const importRecords = mode === 'merge' ? mergeImport : replaceWithImport;
+    return store.commitChange((currentData, context) =>
+      importRecords(currentData, parsed, context),
+    );
   }
 
   async function runSteps(): Promise<ApplyResult> {
     let stepErrorCode: ApplyErrorCode = 'photosFailed';
     try {
-      const parsed = attachImages(content.parsed, await copyPhotos());
+      await copyPhotos();
       stepErrorCode = 'backupFailed';
       if (needsBackup) await writeBackup();
       stepErrorCode = 'saveFailed';
-      await reportProgress(1);
-      // A widget or a notification can open the deposit sheet meanwhile; the backup lacks that change.
-      if (store.state.getState().data !== data) return { isSaved: false, errorCode: 'dataChanged' };
-      const importRecords = mode === 'merge' ? mergeImport : replaceWithImport;
-      return await store.commitChange((current, context) =>
-        importRecords(current, parsed, context),
-      );
+      return await commitRecords();
     } catch {
       return { isSaved: false, errorCode: stepErrorCode };
     }
@@ -119,8 +121,9 @@ export async function applyImport(
 
   const result = await runSteps();
   if (!result.isSaved) {
-    await Promise.allSettled(createdPaths.map((path) => documentFiles.deletePath(path)));
-  } else if (needsBackup) {
+    await imageCleaner.deleteImages(copiedImages.map(({ path }) => path));
+    if (backupPath) await documentFiles.deletePath(backupPath).catch(noop);
+  } else if (backupPath) {
     // Pruning comes last, because the oldest backup may be the source of this import.
     await pruneBackups(documentFiles, 'beforeReplace').catch(noop);
   }

@@ -19,19 +19,28 @@ async function ensureDailyBackup(
   await pruneBackups(documentFiles, 'daily');
 }
 
+interface DayState {
+  date: LocalDate;
+  /** The data from before the day's first change; null once it needs no more writing. */
+  pendingData: AppData | null;
+}
+
 /** Backs up the data that each day's first change replaced. The next change retries a failure. */
 export function createDailyBackupListener(services: Services): SaveListener {
-  let lastHandledDate: LocalDate | null = null;
+  let day: DayState | null = null;
   return async ({ previousData }) => {
     if (!previousData) {
-      // This may be Delete all data, which also removes today's backup.
-      lastHandledDate = null;
+      // This may be Delete all data, after which pendingData must not reach a file.
+      day = null;
       return;
     }
     const today = toLocalDate(services.getNow());
-    if (today === lastHandledDate) return;
-    // Damaged storage can read as empty, and that must not displace a backup that has wishes.
-    if (previousData.wishes.length > 0) await ensureDailyBackup(services, previousData, today);
-    lastHandledDate = today;
+    if (day?.date !== today) {
+      // Damaged storage can read as empty, and that must not displace a backup that has wishes.
+      day = { date: today, pendingData: previousData.wishes.length > 0 ? previousData : null };
+    }
+    if (!day.pendingData) return;
+    await ensureDailyBackup(services, day.pendingData, today);
+    day.pendingData = null;
   };
 }

@@ -28,6 +28,22 @@ async function prepareExportPath(
   return `${EXPORT_DIRECTORY}/brimful-${toLocalDate(date)}.${format}`;
 }
 
+/** Deletes the file at path when it does not reach the share sheet. */
+async function shareExport(
+  { sharing, cacheFiles }: Services,
+  path: string,
+  format: ExportFormat,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  try {
+    await reportProgress(1);
+    await sharing.shareFile(path, format);
+  } catch (error) {
+    await cacheFiles.deletePath(path);
+    throw error;
+  }
+}
+
 /** Writes data to the cache directory and opens the share sheet. */
 export async function exportData(
   services: Services,
@@ -46,7 +62,7 @@ export async function exportData(
     const text = format === 'json' ? createBackupText(services, data) : serializeCsv(data);
     await services.cacheFiles.writeFile(path, text);
   }
-  await services.sharing.shareFile(path, format);
+  await shareExport(services, path, format, reportProgress);
   return summary;
 }
 
@@ -64,5 +80,5 @@ export async function exportAutomaticBackup(
       appendBytes(await file.readBytes(offset, COPY_CHUNK_LENGTH));
     }
   });
-  await services.sharing.shareFile(path, format);
+  await shareExport(services, path, format, reportProgress);
 }
