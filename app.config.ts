@@ -82,6 +82,7 @@ const config: ExpoConfig = {
     './plugins/withWatchStrings.ts',
     './plugins/withOfflineRelease.ts',
     './plugins/withAsyncStorageSize.ts',
+    './plugins/withIosSourceMap.ts',
     configureRouter({ sitemap: false }),
     configureLocalization({ supportedLocales: Object.keys(CATALOGS) }),
     configureSplashScreen({

@@ -2,6 +2,7 @@ import type configureWidgets from 'expo-widgets/plugin';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { CATALOGS } from '../src/i18n/catalogs';
+import type { WidgetName } from '../src/widgets/selectWidgetWishes';
 
 type IosWidget = NonNullable<ReturnType<typeof configureWidgets>[1]['widgets']>[number];
 type AndroidWidget = WithAndroidWidgetsParams['widgets'][number];
@@ -13,7 +14,7 @@ export const WIDGETS = [
   { name: 'JarWidget', key: 'jar', family: 'systemSmall' },
   { name: 'PhotoWallWidget', key: 'photoWall', family: 'systemSmall' },
   { name: 'BoardWidget', key: 'board', family: 'systemMedium' },
-] as const;
+] as const satisfies { name: WidgetName; key: string; family: string }[];
 
 const ANDROID_SIZES = {
   systemSmall: { minWidth: '110dp', minHeight: '110dp', targetCellWidth: 2, targetCellHeight: 2 },

@@ -39,7 +39,7 @@ function checkBundle(platformName: string, bundlePath: string): void {
 
 /** Exports the production entry for both platforms into outputDirectory. */
 export function checkBundles(outputDirectory: string): void {
-  // As in a release build, source maps move the debug information out of the bytecode.
+  // Both release builds write source maps, which changes the size: see withIosSourceMap.ts.
   runExpoTool(['expo', 'export', '--source-maps', '--output-dir', outputDirectory], '.');
   const { fileMetadata }: ExportMetadata = JSON.parse(readText(outputDirectory, 'metadata.json'));
   checkBundle('iOS', path.join(outputDirectory, fileMetadata.ios.bundle));

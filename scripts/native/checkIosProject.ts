@@ -42,6 +42,15 @@ function checkTargets(iosDirectory: string): void {
     assert.deepEqual(embeddedPaths, ['ExpoWidgetsTarget.appex', 'BrimfulWatch.app']);
   });
 
+  runCheck('iOS: the release build writes a source map, as the measured bundle does', () => {
+    const releaseConfiguration =
+      appTarget?.props.buildConfigurationList.props.buildConfigurations.find(
+        (configuration) => configuration.props.name === 'Release',
+      );
+    const buildSettings = releaseConfiguration?.props.buildSettings ?? {};
+    assert.ok('SOURCEMAP_FILE' in buildSettings, 'SOURCEMAP_FILE is not set');
+  });
+
   runCheck('iOS: the watch app names the phone app as its companion', () => {
     assert.equal(
       watchTarget?.getDefaultBuildSetting('INFOPLIST_KEY_WKCompanionAppBundleIdentifier'),
