@@ -1,8 +1,9 @@
 import { createJarLayers, JAR_COLORS, JAR_GLASS_PATH } from '@/theme/jarGeometry';
 import { ACCENT_COLORS, type ColorScheme } from '@/theme/palettes';
+import { serializeJar } from '@/widgets/android/serializeJar';
 
 import type { Artwork } from './Artwork';
-import { drawJar, positionJar } from './jarMarkup';
+import { positionJar } from './positionJar';
 
 /** The size of an Android adaptive icon in dp. A launcher can crop it to a circle of 66. */
 const CANVAS_SIZE = 108;
@@ -29,7 +30,7 @@ function drawSparkle(x: number, y: number, radius: number, fill: string): string
 function drawLogo(scheme: ColorScheme): string {
   const accent = ACCENT_COLORS.pink[scheme];
   return [
-    drawJar(createJarLayers(FILL_PERCENT, accent, scheme)),
+    serializeJar(createJarLayers(FILL_PERCENT, accent, scheme)),
     drawSparkle(108, 25, 11, JAR_COLORS.coinRim),
     drawSparkle(118, 44, 5, accent),
     drawSparkle(12, 31, 6.5, JAR_COLORS.coinRim),
@@ -41,7 +42,7 @@ function drawSilhouette(): string {
   const { contents, front } = createJarLayers(FILL_PERCENT, 'white', 'light');
   const liquid = contents.filter(({ fill }) => fill === 'white').slice(-1);
   const lid = front.filter(({ fill }) => fill !== 'none');
-  const mask = drawJar({
+  const mask = serializeJar({
     back: [],
     contents: liquid.map(({ d }) => ({ d, fill: 'white' })),
     front: [

@@ -9,9 +9,9 @@ import {
   type JarShape,
   listSubmergedCoins,
 } from '@/theme/jarGeometry';
+import { serializeShapes } from '@/widgets/android/serializeJar';
 
 import type { Artwork } from './Artwork';
-import { drawShapes } from './jarMarkup';
 
 /** Marks the shapes that JarView.swift tints with the user's accent color. */
 const TEMPLATE_COLOR = 'black';
@@ -26,7 +26,7 @@ function createImage(name: string, shapes: JarShape[]): Artwork {
     width: JAR_WIDTH,
     height: JAR_HEIGHT,
     scale: 2,
-    markup: drawShapes(shapes),
+    markup: serializeShapes(shapes),
   };
 }
 

@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import type { ThemeName } from '@/domain/settings';
 import { getColors } from '@/theme/colors';
 import { createJarLayers } from '@/theme/jarGeometry';
+import { serializeJar } from '@/widgets/android/serializeJar';
 
 import type { Artwork } from './Artwork';
-import { drawJar, positionJar } from './jarMarkup';
+import { positionJar } from './positionJar';
 
 const HEIGHT = 160;
 const COLORS = getColors('sakura', 'pink', 'light');
@@ -27,7 +28,7 @@ function drawPhoto(theme: ThemeName, x: number, y: number): string {
 }
 
 function drawFilledJar(percent: number, centerX: number, centerY: number, height: number): string {
-  const markup = drawJar(createJarLayers(percent, COLORS.accent, 'light'));
+  const markup = serializeJar(createJarLayers(percent, COLORS.accent, 'light'));
   return positionJar(markup, { centerX, centerY, height });
 }
 
