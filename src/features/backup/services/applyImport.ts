@@ -23,7 +23,7 @@ export type ImportMode = 'merge' | 'replace';
 export type ApplyErrorCode =
   RuleCode | 'saveFailed' | 'photosFailed' | 'backupFailed' | 'dataChanged';
 
-export type ApplyResult = { isSaved: true } | { isSaved: false; errorCode: ApplyErrorCode };
+type ApplyResult = { isSaved: true } | { isSaved: false; errorCode: ApplyErrorCode };
 
 interface WishImage {
   wishId: string;
