@@ -19,7 +19,7 @@ import { toBytes } from '@test/fakes/createFakeFileStore';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { startRuntime } from '@test/fakes/startRuntime';
 
-import { applyImport, countReplacedRecords } from './applyImport';
+import { countReplacedRecords } from './applyImport';
 import { listBackups } from './automaticBackups';
 
 describe('applyImport', () => {
