@@ -18,7 +18,7 @@ function createLocalizer({ language, formatLocale }: AppLocale): Localizer {
   // The catalog is registered under formatLocale so that counts use the same region as amounts.
   void i18n.init({
     lng: formatLocale,
-    resources: { [formatLocale]: { translation: CATALOGS.en } },
+    resources: { [formatLocale]: { translation: CATALOGS[language] } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

@@ -4,14 +4,14 @@ import type { Priority, WishState } from '../../model';
 export const parseState = createKeywordParser<WishState>({
   want: `want, wanted, wish, wishlist, saving, pending, planned, active, open, to buy, not bought,
     not purchased, not started, in progress, Wunsch, gewünscht, will ich, offen, envie, souhaité,
-    à acheter, voglio, desiderato, da comprare, 欲しい, ほしい, 未購入, 想要, 想买, 想買, 未购买,
-    未購買, 원함, 갖고 싶음, 갖고 싶어요, 미구매`,
+    à acheter, en cours, voglio, lo voglio, desiderato, da comprare, 欲しい, ほしい, 未購入, 想要,
+    想买, 想買, 未购买, 未購買, 원함, 갖고 싶음, 갖고 싶어요, 미구매`,
   owned: `owned, own, bought, purchased, received, got it, done, completed, gekauft, erfüllt,
-    habe ich, im Besitz, acheté, acquis, obtenu, comprato, acquistato, ottenuto, 購入済み, 購入済,
-    入手済み, 已拥有, 已擁有, 已购买, 已購買, 已买, 已買, 보유, 소유, 구매함, 구매 완료`,
+    habe ich, im Besitz, acheté, acquis, obtenu, obtenue, comprato, acquistato, ottenuto, 購入済み,
+    購入済, 入手済み, 已拥有, 已擁有, 已购买, 已購買, 已买, 已買, 보유, 소유, 구매함, 구매 완료`,
   letGo: `let go, dropped, cancelled, canceled, abandoned, losgelassen, verworfen, aufgegeben,
-    abandonné, annulé, lasciato, lasciato andare, abbandonato, 見送り, 手放した, 諦めた, 放弃, 放棄,
-    已放弃, 已放棄, 已放下, 포기, 포기함`,
+    abandonné, annulé, écarté, écartée, lasciato, lasciato andare, abbandonato, 見送り, 手放した,
+    諦めた, 放弃, 放棄, 已放弃, 已放棄, 已放下, 포기, 포기함, 내려놓음`,
 });
 
 export const parsePriority = createKeywordParser<Priority>({

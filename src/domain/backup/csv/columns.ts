@@ -59,8 +59,8 @@ const NAMES_BY_COLUMN: Record<CsvColumn, string[]> = {
     値段, 价格, 價格, 價錢, 가격, goal, budget, 予算, 预算, 預算, 예산, amount, Betrag, montant, importo,
     金額, 金额, 금액`),
   saved: splitKeywords(`saved, saved amount, amount saved, already saved, saved so far, gespart,
-    angespart, épargné, économisé, risparmiato, 貯金額, 貯金, 貯金済み, 已存, 已存金额, 已存金額, 已攒,
-    저축액, 모은 금액, 모은 돈`),
+    schon gespart, angespart, épargné, déjà épargné, économisé, risparmiato, già da parte, 貯金額,
+    貯金, 貯金済み, 已存, 已存金额, 已存金額, 已攒, 저축액, 모은 금액, 이미 모은 금액, 모은 돈`),
   link: splitKeywords(`link, purchase link, product link, url, product url, lien, collegamento, リンク,
     链接, 連結, 网址, 網址, 링크`),
   notes:
