@@ -20,6 +20,12 @@ function mergeBackup(backup, data = DATA) {
 }
 
 describe('planMerge', () => {
+  it('does not match wishes by the row numbers of an ID column', () => {
+    const data = buildData({ wishes: [buildWish({ id: '1' })] });
+
+    expect(planMerge(data, parseValidFile('ID,title,target\n1,Tent,499')).skippedWishCount).toBe(0);
+  });
+
   it('skips a wish whose id exists', () => {
     expect(
       planMerge(DATA, parseBackup({ wishes: [buildWish({ title: 'Renamed' }), NEW_WISH] })),

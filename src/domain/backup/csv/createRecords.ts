@@ -10,6 +10,9 @@ import type { WishRow } from './parseWishRow';
 
 type CsvRecords = Pick<ParsedImport, 'wishes' | 'deposits' | 'categories' | 'generatedWishIds'>;
 
+/** Unrelated spreadsheets number their rows alike, so such a number identifies no wish. */
+const ROW_NUMBER_PATTERN = /^\d{1,5}$/;
+
 /** Of names that differ only in letter case, the first spelling is kept. */
 function createCategories(wishRows: readonly WishRow[], createId: () => string): Category[] {
   const names = wishRows.map(({ categoryName }) => categoryName).filter((name) => name !== '');
@@ -32,7 +35,7 @@ export function createRecords(
   const records: CsvRecords = { wishes: [], deposits: [], categories, generatedWishIds: [] };
 
   wishRows.forEach((row, sortIndex) => {
-    const id = isUsableWishId(row.id) ? row.id : createId();
+    const id = isUsableWishId(row.id) && !ROW_NUMBER_PATTERN.test(row.id) ? row.id : createId();
     const createdAt = row.createdAt ?? importedAt;
     if (id !== row.id) records.generatedWishIds.push(id);
     records.wishes.push({
