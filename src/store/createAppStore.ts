@@ -56,6 +56,13 @@ interface AppStoreDependencies {
 
 export const SAVE_FAILED: CommitResult = { isSaved: false, errorCode: 'saveFailed' };
 
+/** Whether the repository rejects writes after a load that ended with loadErrorCode. */
+export function isStoreReadOnly(
+  loadErrorCode: LoadErrorCode | null,
+): loadErrorCode is Exclude<LoadErrorCode, 'corrupt'> {
+  return loadErrorCode === 'readFailed' || loadErrorCode === 'newerVersion';
+}
+
 export function createAppStore(dependencies: AppStoreDependencies): AppStore {
   const { repository, getNow, createId, getInitialCurrency } = dependencies;
   const repositoryQueue = createSerialQueue();

@@ -16,8 +16,9 @@ async function createServicesWithBackup() {
   return services;
 }
 
-async function openBackupFromHome(loadErrorCode: LoadErrorCode | null) {
+async function openBackupFromHome(loadErrorCode: LoadErrorCode | null, imagePaths: string[] = []) {
   const services = await createServicesWithBackup();
+  for (const path of imagePaths) await services.documentFiles.writeFile(path, 'JPEG');
   services.repository.loadErrorCode = loadErrorCode;
   const app = await renderApp({ services });
   await pressControl('Restore a backup');
@@ -67,6 +68,14 @@ describe('automatic backups', () => {
       expect(getControl('Import 2 wishes')).toBeDisabled();
     },
   );
+
+  it('links the image files that outlived the stored data to their restored wishes', async () => {
+    const existingPath = PHOTO_DATA.wishes[0].images[0];
+    const { getData } = await openBackupFromHome('corrupt', [existingPath]);
+    await pressControl('Import 2 wishes');
+
+    expect(getData().wishes.map((wish) => wish.images)).toEqual([[existingPath], []]);
+  });
 
   it('enables a restore, and counts the stored wishes, once storage opens', async () => {
     const { services } = await openBackupFromHome('readFailed');

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { planMerge } from '@/domain/backup/importChanges';
 import { useRuntime } from '@/features/startup/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/LocalizerContext';
+import { isStoreReadOnly } from '@/store/createAppStore';
 
 import { ImportCounts } from './ImportCounts';
 import { ImportLayout } from './ImportLayout';
@@ -42,7 +43,7 @@ export function ImportForm({ source, content }: ImportFormProps): ReactElement {
     return <ImportProgress title={t('backup.import.importing')} percent={percent} />;
 
   const hasWishes = parsed.wishes.length > 0;
-  const isReadOnly = loadErrorCode === 'readFailed' || loadErrorCode === 'newerVersion';
+  const isReadOnly = isStoreReadOnly(loadErrorCode);
   const count = mode === 'merge' ? newWishCount : parsed.wishes.length;
   const footer = hasWishes ? (
     <Button

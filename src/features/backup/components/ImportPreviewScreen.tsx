@@ -21,7 +21,7 @@ function SourcePreview({ source }: { source: ImportSource }): ReactElement {
   const { t } = localizer;
   const currency = useAppData((data) => data.settings.defaultCurrency);
   const pickImportFile = usePickImportFile();
-  const { percent, result } = useReadImport(source.file);
+  const { percent, result } = useReadImport(source);
 
   if (!result) return <ImportProgress title={t('backup.import.reading')} percent={percent} />;
   if (result.isValid) return <ImportForm source={source} content={result.content} />;

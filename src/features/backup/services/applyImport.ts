@@ -34,7 +34,7 @@ function attachImages(parsed: ParsedImport, images: readonly WishImage[]): Parse
   const imagesByWishId = new Map(Object.entries(groupBy(images, 'wishId')));
   const wishes = parsed.wishes.map((wish) => ({
     ...wish,
-    images: imagesByWishId.get(wish.id)?.map(({ path }) => path) ?? [],
+    images: imagesByWishId.get(wish.id)?.map(({ path }) => path) ?? wish.images,
   }));
   return { ...parsed, wishes };
 }

@@ -5,6 +5,7 @@ import type { Services } from '@/device/interfaces/Services';
 import type { AppData } from '@/domain/model';
 
 import { BACKUP_DIRECTORY } from './backupPaths';
+import { getImageIndexPath } from './imageIndex';
 
 export const BACKUP_KINDS = ['beforeReplace', 'daily'] as const;
 
@@ -65,6 +66,8 @@ export async function createBackupPath(
 export async function pruneBackups(documentFiles: FileStore, kind: BackupKind): Promise<void> {
   const backups = await listBackups(documentFiles, kind);
   for (const { file } of backups.slice(BACKUP_POLICIES[kind].retainedCount)) {
-    await documentFiles.deletePath(`${BACKUP_DIRECTORY}/${file.name}`);
+    const path = `${BACKUP_DIRECTORY}/${file.name}`;
+    await documentFiles.deletePath(getImageIndexPath(path));
+    await documentFiles.deletePath(path);
   }
 }

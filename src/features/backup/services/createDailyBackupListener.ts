@@ -5,6 +5,7 @@ import type { SaveListener } from '@/store/createAppStore';
 
 import { createBackupPath, listBackups, pruneBackups } from './automaticBackups';
 import { createBackupText } from './createBackupText';
+import { writeImageIndex } from './imageIndex';
 
 async function ensureDailyBackup(
   services: Services,
@@ -16,6 +17,7 @@ async function ensureDailyBackup(
   if (backups.some(({ createdAt }) => toLocalDate(createdAt) === date)) return;
   const path = await createBackupPath(services, 'daily', data);
   await documentFiles.writeFile(path, createBackupText(services, data));
+  await writeImageIndex(documentFiles, path, data);
   await pruneBackups(documentFiles, 'daily');
 }
 

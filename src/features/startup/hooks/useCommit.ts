@@ -2,6 +2,7 @@ import { useShowToast } from '@/components/toast/ToastProvider';
 import type { Change, RuleCode } from '@/domain/change';
 import { formatError } from '@/i18n/formatError';
 import { useLocalizer } from '@/i18n/LocalizerContext';
+import { isStoreReadOnly } from '@/store/createAppStore';
 
 import { useRuntime } from './useRuntime';
 
@@ -12,8 +13,7 @@ export function useShowCommitError(): (errorCode: RuleCode | 'saveFailed') => vo
   const showToast = useShowToast();
   return (errorCode) => {
     const { data, loadErrorCode } = store.state.getState();
-    const isReadOnly = loadErrorCode === 'readFailed' || loadErrorCode === 'newerVersion';
-    const message = isReadOnly
+    const message = isStoreReadOnly(loadErrorCode)
       ? localizer.t('loadError.readOnly')
       : formatError(localizer, errorCode, data.settings.defaultCurrency);
     showToast({ message, isError: true });
