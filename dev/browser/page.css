@@ -38,3 +38,12 @@ input:not([type='checkbox']),
 textarea {
   outline: none;
 }
+
+/* In a browser, expo-checkbox adds a focusable input and a square box, which a phone has not. */
+[role='checkbox'] input {
+  display: none;
+}
+
+[role='checkbox'] input + div {
+  border-radius: inherit;
+}

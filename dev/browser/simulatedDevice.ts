@@ -8,7 +8,7 @@ import type { Snapshot } from '@/domain/snapshot/Snapshot';
 import { get, set } from 'idb-keyval';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export const PERMISSION_NAMES = ['notifications', 'camera', 'photos'] as const;
+export const PERMISSION_NAMES = ['notifications', 'camera'] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 export type PermissionStatus = NotificationPermission;
@@ -49,7 +49,7 @@ const STORAGE_KEY = 'simulatedDevice';
 export async function openSimulatedDevice(): Promise<SimulatedDevice> {
   const storedState = await get<PersistentState>(STORAGE_KEY);
   const persistentState = createStore<PersistentState>(() => ({
-    permissions: { notifications: 'undetermined', camera: 'undetermined', photos: 'undetermined' },
+    permissions: { notifications: 'undetermined', camera: 'undetermined' },
     scheduledNotifications: [],
     deliveredNotifications: [],
     addDepositActionLabel: '',

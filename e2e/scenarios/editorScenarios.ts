@@ -30,11 +30,6 @@ export const EDITOR_SCENARIOS: Record<string, Scenario> = {
     await openSampleRoute(page, EDIT_PATH);
     await getButton(page, t('photos.label', { position: 2, total: 3 })).tap();
   },
-  'editor-library-denied': async (page, t) => {
-    await page.evaluate(() => window.brimfulDev.setPermission('photos', 'denied'));
-    await openRoute(page, '/add-wish');
-    await getButton(page, t('photos.library')).tap();
-  },
   camera: async (page, t) => {
     await openRoute(page, '/add-wish');
     await getButton(page, t('photos.camera')).tap();

@@ -26,7 +26,7 @@ export const photoService: PhotoService = {
       orderedSelection: true,
       selectionLimit: maxCount,
     });
-    return { status: 'picked', uris: listUris(result) };
+    return listUris(result);
   },
   async takePendingPhotos() {
     const result = await getPendingResultAsync();

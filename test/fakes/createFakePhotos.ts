@@ -1,4 +1,4 @@
-import type { PhotoPickResult, PhotoService } from '@/device/interfaces/PhotoService';
+import type { PhotoService } from '@/device/interfaces/PhotoService';
 
 import { createFailureInjector } from './createFailureInjector';
 import { toBytes } from './createFakeFileStore';
@@ -18,16 +18,14 @@ export function createFakePhotos() {
 
   const photos = {
     failures,
-    isPermissionGranted: true,
     /** The photos that the user picks; none cancels the picker. */
     urisToPick: [] as string[],
     /** The photos picked while Android had destroyed the activity. */
     pendingUris: [] as string[],
 
-    async pickPhotos(maxCount: number): Promise<PhotoPickResult> {
+    async pickPhotos(maxCount: number): Promise<string[]> {
       failures.throwIfFailing('pickPhotos');
-      if (!photos.isPermissionGranted) return { status: 'denied' };
-      return { status: 'picked', uris: photos.urisToPick.slice(0, maxCount) };
+      return photos.urisToPick.slice(0, maxCount);
     },
     takePendingPhotos: async (): Promise<string[]> => photos.pendingUris.splice(0),
     async convertToJpeg(temporaryUri: string) {

@@ -1,9 +1,7 @@
 import type { PhotoService } from '@/device/interfaces/PhotoService';
 import { JPEG_QUALITY, limitPhotoSize } from '@/device/photoFormat';
 
-import type { SimulatedDevice } from '../simulatedDevice';
 import { chooseFiles } from './browserFiles';
-import { requestPermission } from './permissions';
 
 async function convertToJpeg(temporaryUri: string): Promise<Uint8Array> {
   const image = new Image();
@@ -17,13 +15,11 @@ async function convertToJpeg(temporaryUri: string): Promise<Uint8Array> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-export function createBrowserPhotoService(device: SimulatedDevice): PhotoService {
+export function createBrowserPhotoService(): PhotoService {
   return {
     async pickPhotos(maxCount) {
-      if ((await requestPermission(device, 'photos')) === 'denied') return { status: 'denied' };
       const files = await chooseFiles({ accept: 'image/*', multiple: true });
-      const uris = files.slice(0, maxCount).map((file) => URL.createObjectURL(file));
-      return { status: 'picked', uris };
+      return files.slice(0, maxCount).map((file) => URL.createObjectURL(file));
     },
     takePendingPhotos: async () => [],
     convertToJpeg,

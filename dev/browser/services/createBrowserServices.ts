@@ -55,7 +55,7 @@ export async function createBrowserServices(device: SimulatedDevice): Promise<Se
     // A desktop browser has no haptic engine.
     haptics: { playHaptic() {} },
     notifications: createBrowserNotificationService(device),
-    photos: createBrowserPhotoService(device),
+    photos: createBrowserPhotoService(),
     sharing: createBrowserSharingService(device, cacheFiles),
     system: createBrowserSystemService(device, dialogs),
     widgets: snapshotPublisher,

@@ -27,7 +27,7 @@ export function createBrowserSystemService(
     async openAppSettings() {
       const isAllowed = await dialogs.requestConfirmation({
         title: 'System settings',
-        message: 'Allow Brimful to use notifications, the camera and photos?',
+        message: 'Allow Brimful to use notifications and the camera?',
         confirmLabel: 'Allow',
         cancelLabel: 'Not now',
       });

@@ -1,8 +1,6 @@
-export type PhotoPickResult = { status: 'picked'; uris: string[] } | { status: 'denied' };
-
 export interface PhotoService {
-  /** maxCount is at least 1. Cancelling returns no uris. */
-  pickPhotos(maxCount: number): Promise<PhotoPickResult>;
+  /** Returns at most maxCount temporary URIs; none when the user cancels. */
+  pickPhotos(maxCount: number): Promise<string[]>;
   /** Returns, once, the photos picked while Android had destroyed the activity. */
   takePendingPhotos(): Promise<string[]>;
   /** Returns a resized JPEG without metadata, and deletes the temporary file at temporaryUri. */

@@ -173,8 +173,6 @@ export const de: Catalog = {
     adding: 'Fotos werden hinzugefügt',
     addFailed:
       'Ein Foto konnte nicht hinzugefügt werden. Versuche es erneut oder wähle ein anderes.',
-    libraryDenied:
-      'Der Fotozugriff ist aus. Erlaube ihn in den Einstellungen, um Fotos auszuwählen.',
   },
   camera: {
     takePhoto: 'Foto aufnehmen',

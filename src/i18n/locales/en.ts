@@ -155,7 +155,6 @@ export const en = {
     missing: 'Photo not found',
     adding: 'Adding photos',
     addFailed: "A photo couldn't be added. Try again, or choose another.",
-    libraryDenied: 'Photo access is off. Allow it in settings to choose photos.',
   },
   camera: {
     takePhoto: 'Take photo',

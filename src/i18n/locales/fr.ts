@@ -174,8 +174,6 @@ export const fr: Catalog = {
     missing: 'Photo introuvable',
     adding: 'Ajout des photos',
     addFailed: 'Une photo n’a pas pu être ajoutée. Réessayez ou choisissez-en une autre.',
-    libraryDenied:
-      'L’accès aux photos est désactivé. Autorisez-le dans les réglages pour en choisir.',
   },
   camera: {
     takePhoto: 'Prendre une photo',

@@ -172,8 +172,6 @@ export const it: Catalog = {
     missing: 'Foto non trovata',
     adding: 'Aggiunta delle foto',
     addFailed: 'Impossibile aggiungere una foto. Riprova o scegline un’altra.',
-    libraryDenied:
-      'L’accesso alle foto è disattivato. Consentilo nelle impostazioni per sceglierle.',
   },
   camera: {
     takePhoto: 'Scatta foto',

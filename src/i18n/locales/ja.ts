@@ -160,7 +160,6 @@ export const ja: Catalog = {
     missing: '写真が見つかりません',
     adding: '写真を追加中',
     addFailed: '追加できない写真がありました。もう一度試すか、別の写真を選んでください。',
-    libraryDenied: '写真へのアクセスがオフです。写真を選ぶには、設定で許可してください。',
   },
   camera: {
     takePhoto: '撮影',

@@ -159,7 +159,6 @@ export const ko: Catalog = {
     missing: '사진을 찾을 수 없어요',
     adding: '사진 추가 중',
     addFailed: '추가하지 못한 사진이 있어요. 다시 시도하거나 다른 사진을 선택해 주세요.',
-    libraryDenied: '사진 접근이 꺼져 있어요. 사진을 선택하려면 설정에서 허용해 주세요.',
   },
   camera: {
     takePhoto: '사진 찍기',

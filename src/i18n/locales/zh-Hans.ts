@@ -159,7 +159,6 @@ export const zhHans: Catalog = {
     missing: '找不到照片',
     adding: '正在添加照片',
     addFailed: '有照片未能添加。请重试或另选一张。',
-    libraryDenied: '照片权限已关闭。请在设置中允许访问，以便选择照片。',
   },
   camera: {
     takePhoto: '拍照',

@@ -159,7 +159,6 @@ export const zhHant: Catalog = {
     missing: '找不到照片',
     adding: '正在加入照片',
     addFailed: '有照片無法加入。請再試一次或改選其他照片。',
-    libraryDenied: '照片權限已關閉。請在設定中允許取用，以便選擇照片。',
   },
   camera: {
     takePhoto: '拍照',

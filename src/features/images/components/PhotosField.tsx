@@ -7,7 +7,6 @@ import { useShowToast } from '@/components/toast/ToastProvider';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { MAX_IMAGE_COUNT } from '@/domain/limits';
-import { PermissionBanner } from '@/features/forms/components/PermissionBanner';
 import { useExclusiveAction } from '@/features/forms/hooks/useExclusiveAction';
 import { useServices } from '@/features/startup/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/LocalizerContext';
@@ -25,15 +24,12 @@ export function PhotosField({ editorImages }: { editorImages: EditorImages }): R
   const services = useServices();
   const showToast = useShowToast();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [isLibraryDenied, setIsLibraryDenied] = useState(false);
   const [selectedImage, setSelectedImage] = useState<EditorImage | null>(null);
   const freeCount = MAX_IMAGE_COUNT - images.length - pendingCount;
 
   const pickFromLibrary = useExclusiveAction(async () => {
     try {
-      const result = await services.photos.pickPhotos(freeCount);
-      setIsLibraryDenied(result.status === 'denied');
-      if (result.status === 'picked') await addPhotos(result.uris);
+      await addPhotos(await services.photos.pickPhotos(freeCount));
     } catch {
       showToast({ message: t('photos.addFailed'), isError: true });
     }
@@ -77,7 +73,6 @@ export function PhotosField({ editorImages }: { editorImages: EditorImages }): R
           onPress={() => setIsCameraOpen(true)}
         />
       </View>
-      {isLibraryDenied && <PermissionBanner message={t('photos.libraryDenied')} />}
       {isCameraOpen && (
         <CameraScreen onCapture={addCapturedPhoto} onClose={() => setIsCameraOpen(false)} />
       )}

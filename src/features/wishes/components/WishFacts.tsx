@@ -1,8 +1,10 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Link from 'lucide-react-native/icons/link';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { useShowToast } from '@/components/toast/ToastProvider';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -11,7 +13,6 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import type { Wish } from '@/domain/model';
 import { getLinkHost } from '@/domain/wishes/link';
-import { PermissionBanner } from '@/features/forms/components/PermissionBanner';
 import { ReminderRow } from '@/features/reminders/components/ReminderRow';
 import { useReminderStatus } from '@/features/reminders/hooks/useReminderStatus';
 import { useServices } from '@/features/startup/hooks/useRuntime';
@@ -31,7 +32,14 @@ export function WishFacts({ wish }: { wish: Wish }): ReactElement {
 
   return (
     <>
-      {reminderStatus === 'blocked' && <PermissionBanner message={t('reminder.denied')} />}
+      {reminderStatus === 'blocked' && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('reminder.denied')}
+          action={{ label: t('common.openSettings'), onPress: system.openAppSettings }}
+        />
+      )}
       <ListGroup>
         {link !== null && (
           <ListRow
