@@ -1,14 +1,7 @@
 import clamp from 'lodash/clamp';
 import type { CSSProperties, ReactNode } from 'react';
 
-import {
-  alignBox,
-  type Box,
-  type Environment,
-  type Modifier,
-  renderBox,
-  styleBox,
-} from './layoutModel';
+import { alignBox, type Box, type Environment, type Modifier, renderBox } from './layoutModel';
 
 type Lengths<Name extends string> = Partial<Record<Name, number>>;
 

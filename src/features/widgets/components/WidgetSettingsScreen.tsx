@@ -4,7 +4,7 @@ import LayoutList from 'lucide-react-native/icons/layout-list';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -26,9 +26,9 @@ const WIDGET_KINDS = [
 ] as const;
 
 const DEVICES = [
-  { device: 'iphone', icon: Smartphone },
-  { device: 'android', icon: Smartphone },
-  { device: 'watch', icon: Watch },
+  { device: 'iphone', icon: Smartphone, isShown: Platform.OS !== 'android' },
+  { device: 'android', icon: Smartphone, isShown: Platform.OS !== 'ios' },
+  { device: 'watch', icon: Watch, isShown: true },
 ] as const;
 
 export function WidgetSettingsScreen(): ReactElement {
@@ -57,7 +57,7 @@ export function WidgetSettingsScreen(): ReactElement {
 
         <SectionHeading title={t('widgets.instructionsHeading')} />
         <ListGroup>
-          {DEVICES.map(({ device, icon }) => (
+          {DEVICES.filter(({ isShown }) => isShown).map(({ device, icon }) => (
             <ListRow
               key={device}
               icon={icon}
