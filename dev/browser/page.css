@@ -39,11 +39,15 @@ textarea {
   outline: none;
 }
 
-/* In a browser, expo-checkbox adds a focusable input and a square box, which a phone has not. */
+/* In a browser, expo-checkbox adds a focusable input and a white square box, unlike on a phone. */
 [role='checkbox'] input {
   display: none;
 }
 
 [role='checkbox'] input + div {
   border-radius: inherit;
+}
+
+[role='checkbox'] input:not(:checked) + div {
+  background-color: transparent;
 }

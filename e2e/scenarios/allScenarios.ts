@@ -1,5 +1,6 @@
 import { DETAIL_SCENARIOS } from './detailScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
+import { LARGE_TEXT_SCENARIOS } from './largeTextScenarios';
 import { LIST_SCENARIOS } from './listScenarios';
 import { OVERFLOW_SCENARIOS } from './overflowScenarios';
 import { SETTINGS_SCENARIOS } from './settingsScenarios';
@@ -11,4 +12,5 @@ export const ALL_SCENARIOS = Object.entries({
   ...EDITOR_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...OVERFLOW_SCENARIOS,
+  ...LARGE_TEXT_SCENARIOS,
 });

@@ -43,12 +43,9 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
     await openSampleRoute(page, CAMERA_PATH);
     await selectOption(page, t('state.letGo'));
   },
-  'detail-notifications-denied': async (page, t) => {
+  'detail-notifications-denied': async (page) => {
     await page.evaluate(() => window.brimfulDev.setPermission('notifications', 'denied'));
     await openSampleRoute(page, CAMERA_PATH);
-    await getButton(page, t('common.openSettings')).evaluate((button) =>
-      button.scrollIntoView({ block: 'center' }),
-    );
   },
   deposit: enterDeposit,
   'deposit-below-zero': async (page, t) => {

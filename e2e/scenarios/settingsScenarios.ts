@@ -44,6 +44,10 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   backups: async (page) => {
     await page.evaluate(async () => {
       await window.brimfulDev.loadSampleData();
+      await window.brimfulDev.waitUntilIdle();
+    });
+    await page.clock.fastForward('24:00:00');
+    await page.evaluate(async () => {
       await window.brimfulDev.updateSettings({ defaultCurrency: 'EUR' });
       await window.brimfulDev.waitUntilIdle();
     });

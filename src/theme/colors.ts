@@ -45,7 +45,8 @@ export function getColors(theme: ThemeName, accentName: AccentName, scheme: Colo
     ...content,
     accent,
     accentTint: createTint(accent),
-    warningTint: createTint(content.warning),
+    // The light scheme's warning color is a brown, whose tint would look gray.
+    warningTint: blendColors(surfaces.surface, CONTENT_COLORS.dark.warning, 0.18),
     dangerTint: createTint(content.danger),
   };
 }

@@ -25,7 +25,7 @@ export const SceneHeader = memo(function SceneHeader({
   const insets = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: insets.top }}>
-      <Scene style={styles.scene} />
+      <Scene anchor="left" style={styles.scene} />
       <View style={styles.texts}>
         <Text role="heading" variant="screenTitle">
           {title}

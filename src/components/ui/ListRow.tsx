@@ -15,6 +15,8 @@ interface ListRowProps extends Omit<TouchableProps, 'onPress' | 'style'> {
   title: string;
   subtitle?: string;
   value?: string;
+  /** An amount beside the texts, or below them when both do not fit. */
+  figure?: ReactNode;
   icon?: LucideIcon;
   tone?: Tone;
   /** Defaults to a chevron when the row has onPress. */
@@ -26,6 +28,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  figure,
   icon,
   tone,
   trailing,
@@ -35,22 +38,25 @@ export function ListRow({
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text color={tone === 'danger' ? 'danger' : 'text'} style={styles.shrinkable}>
-            {title}
-          </Text>
-          {value !== undefined && (
-            <Text color="textSecondary" style={styles.shrinkable}>
-              {value}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <Text color={tone === 'danger' ? 'danger' : 'text'} style={styles.shrinkable}>
+              {title}
+            </Text>
+            {value !== undefined && (
+              <Text color="textSecondary" style={styles.shrinkable}>
+                {value}
+              </Text>
+            )}
+          </View>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
             </Text>
           )}
         </View>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        {figure}
       </View>
       {trailing === undefined && onPress ? (
         <Icon icon={ChevronRight} size={18} color="textSecondary" />
@@ -75,7 +81,14 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  texts: { flexGrow: 1, flexBasis: '50%' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -20,7 +20,7 @@ export function NavigationBar({ title, leading, trailing }: NavigationBarProps):
       <Text role="heading" variant="headline" style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={trailing ? [styles.side, styles.trailing] : styles.spacer}>{trailing}</View>
     </View>
   );
 }
@@ -29,11 +29,13 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.sm,
   },
   side: { minWidth: '23%', maxWidth: '40%', alignItems: 'flex-start' },
   trailing: { alignItems: 'flex-end' },
-  title: { flex: 1, textAlign: 'center' },
+  // Centers the title, and gives way long before the title wraps.
+  spacer: { flexBasis: '23%', flexShrink: 100_000 },
+  title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
 });

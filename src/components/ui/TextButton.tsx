@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,6 +24,6 @@ export function TextButton({ label, onPress, tone = 'accent' }: TextButtonProps)
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', maxWidth: '100%' },
+  button: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.sm },
   label: { fontWeight: '500' },
 });

@@ -68,6 +68,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
-  focused: { borderColor: colors.accent },
+  // Not the accent, which in two themes resembles the error color.
+  focused: { borderColor: colors.textSecondary },
   invalid: { borderColor: colors.danger },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Wish } from '@/domain/model';
 import { WishCard } from '@/features/wishes/components/WishCard';
+import { ACCENT_COLORS } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeContext';
 
 interface SelectableCardProps {
@@ -18,7 +19,9 @@ export const SelectableCard = memo(function SelectableCard({
   isSelected,
   onToggle,
 }: SelectableCardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, accentName } = useTheme();
+  // The check mark is always white, so it needs the darker accent in both schemes.
+  const checkedColor = ACCENT_COLORS[accentName].light;
   return (
     <WishCard
       wish={wish}
@@ -29,7 +32,7 @@ export const SelectableCard = memo(function SelectableCard({
         <View style={styles.frame}>
           <Checkbox
             value={isSelected}
-            color={isSelected ? colors.accent : colors.textSecondary}
+            color={isSelected ? checkedColor : colors.textSecondary}
             style={styles.checkbox}
           />
         </View>

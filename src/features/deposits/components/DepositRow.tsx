@@ -51,7 +51,7 @@ export const DepositRow = memo(function DepositRow({
       icon={deposit.depositType === 'transfer' ? ArrowRightLeft : directionIcon}
       title={describeDeposit(localizer, deposit, counterpartTitle)}
       subtitle={formatDate(parseLocalDate(deposit.date), getNow())}
-      trailing={
+      figure={
         <Text variant="headline" color={isIncoming ? 'success' : 'text'}>
           {`${isIncoming ? '+' : '−'}${formatMoney(Math.abs(deposit.amountMinor), currency)}`}
         </Text>

@@ -24,7 +24,10 @@ export function Photo({ uri, label, contentFit }: PhotoProps): ReactElement {
 
   if (failedUri === uri) {
     return (
-      <View testID="missing-photo" style={styles.placeholder}>
+      <View
+        testID="missing-photo"
+        style={[styles.placeholder, label !== undefined && styles.withCaption]}
+      >
         <Icon icon={ImageOff} size={26} color="textSecondary" />
         {label !== undefined && (
           <Text variant="caption" color="textSecondary">
@@ -51,6 +54,8 @@ export function Photo({ uri, label, contentFit }: PhotoProps): ReactElement {
 
 const useStyles = createStyleHook(({ colors }) => ({
   image: { flex: 1 },
+  // Clears the buttons that float over the top of a large photo.
+  withCaption: { justifyContent: 'flex-end', paddingBottom: SPACING.xxl },
   placeholder: {
     flex: 1,
     alignItems: 'center',

@@ -37,7 +37,7 @@ export function CurrencyOverview({ data, currency }: CurrencyOverviewProps): Rea
             icon={CalendarCheck}
             title={t('overview.neededPerMonth')}
             subtitle={t('overview.datedWishCount', { count: overview.datedWishCount })}
-            trailing={
+            figure={
               <Text variant="headline">{formatMoney(overview.neededPerMonthMinor, currency)}</Text>
             }
           />

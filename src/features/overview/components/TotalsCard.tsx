@@ -13,6 +13,9 @@ import { useLocalizer } from '@/i18n/LocalizerContext';
 import { SPACING } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 
+/** A longer amount would shrink too far in half the width of the card. */
+const MAX_COLUMN_LENGTH = 13;
+
 interface TotalsCardProps {
   totals: Overview['totals'];
   currency: CurrencyCode;
@@ -21,6 +24,7 @@ interface TotalsCardProps {
 export function TotalsCard({ totals, currency }: TotalsCardProps): ReactElement {
   const { t, formatMoney, formatPercent } = useLocalizer();
   const percent = formatPercent(totals.percent);
+  const isStacked = formatMoney(totals.targetMinor, currency).length > MAX_COLUMN_LENGTH;
 
   function renderTotal(label: string, amountMinor: number, variant: TextVariant): ReactElement {
     const value = formatMoney(amountMinor, currency);
@@ -61,11 +65,11 @@ export function TotalsCard({ totals, currency }: TotalsCardProps): ReactElement 
         <AnimatedJar percent={totals.percent} width={72} />
       </View>
       <ProgressBar label={t('progress.label')} percent={totals.percent} />
-      <View style={styles.row}>
-        <View style={styles.column}>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <View style={!isStacked && styles.column}>
           {renderTotal(t('overview.totalTarget'), totals.targetMinor, 'heading')}
         </View>
-        <View style={styles.column}>
+        <View style={!isStacked && styles.column}>
           {renderTotal(t('overview.remaining'), totals.remainingMinor, 'heading')}
         </View>
       </View>

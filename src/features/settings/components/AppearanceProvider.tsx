@@ -3,18 +3,14 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'rea
 import { useColorScheme } from 'react-native';
 
 import { useAppData, useServices } from '@/features/startup/hooks/useRuntime';
-import { getColors } from '@/theme/colors';
-import { type Theme, ThemeContext } from '@/theme/ThemeContext';
+import { createTheme, ThemeContext } from '@/theme/ThemeContext';
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const { system } = useServices();
   const { theme: name, accent, appearance } = useAppData((data) => data.settings);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  const theme = useMemo<Theme>(
-    () => ({ name, scheme, colors: getColors(name, accent, scheme) }),
-    [name, accent, scheme],
-  );
+  const theme = useMemo(() => createTheme(name, accent, scheme), [name, accent, scheme]);
   const backgroundColor = theme.colors.background;
 
   useLayoutEffect(() => {

@@ -1,10 +1,8 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Link from 'lucide-react-native/icons/link';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { useShowToast } from '@/components/toast/ToastProvider';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -32,14 +30,6 @@ export function WishFacts({ wish }: { wish: Wish }): ReactElement {
 
   return (
     <>
-      {reminderStatus === 'blocked' && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          message={t('reminder.denied')}
-          action={{ label: t('common.openSettings'), onPress: system.openAppSettings }}
-        />
-      )}
       <ListGroup>
         {link !== null && (
           <ListRow

@@ -41,6 +41,11 @@ export function WishProgress({ wish, savedMinor }: WishProgressProps): ReactElem
 
 const styles = StyleSheet.create({
   progress: { gap: 6, marginTop: 6 },
-  figures: { flexDirection: 'row', gap: SPACING.sm },
-  remaining: { flex: 1, fontWeight: '500' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  remaining: { maxWidth: '100%', fontWeight: '500' },
 });

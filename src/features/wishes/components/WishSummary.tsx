@@ -9,6 +9,7 @@ import { getCategoryName } from '@/domain/categories/categoryNames';
 import { getSavedMinor } from '@/domain/deposits/savedTotals';
 import { type Deposit, type Wish, WISH_STATES } from '@/domain/model';
 import { TransferOffer } from '@/features/deposits/components/TransferOffer';
+import { BlockedReminderBanner } from '@/features/reminders/components/BlockedReminderBanner';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { SPACING } from '@/theme/metrics';
@@ -45,6 +46,7 @@ export function WishSummary({ wish, history }: WishSummaryProps): ReactElement {
         getLabel={(state) => t(`state.${state}`)}
         onSelect={(state) => commitPatch([wish.id], { state })}
       />
+      <BlockedReminderBanner wish={wish} />
       <TransferOffer wish={wish} savedMinor={savedMinor} />
       <SavingsCard wish={wish} savedMinor={savedMinor} history={history} />
       <WishFacts wish={wish} />
