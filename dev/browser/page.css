@@ -51,3 +51,10 @@ textarea {
 [role='checkbox'] input:not(:checked) + div {
   background-color: transparent;
 }
+
+/* A phone keeps the layout of a covered screen. With display: none, FlashList would measure its
+   rows as 0 pt high and mount hundreds of them. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -28,7 +28,7 @@ export async function waitForPaint(page: Page) {
       await new Promise(requestAnimationFrame);
     await document.fonts.ready;
     const visibleImages = [...document.images].filter(
-      (image) => image.checkVisibility() && image.x < innerWidth,
+      (image) => image.checkVisibility({ visibilityProperty: true }) && image.x < innerWidth,
     );
     await Promise.allSettled(visibleImages.map((image) => image.decode()));
   });

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import type { Theme } from './ThemeContext';
+import type { Theme } from './createTheme';
 
 export const FLOATING_SHADOW = '0 8px 24px rgba(20, 10, 18, 0.22)';
 

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { createTheme } from '@/theme/createTheme';
 import { FLOATING_SHADOW } from '@/theme/elevation';
 import { RADII, SPACING } from '@/theme/metrics';
-import { createTheme, ThemeContext, useTheme } from '@/theme/ThemeContext';
+import { ThemeContext, useTheme } from '@/theme/ThemeContext';
 
 import type { Toast } from './ToastProvider';
 

@@ -28,7 +28,9 @@ export function calculateMonthlySavings(
   const savingsByYearMonth = new Map(savings.map((saving) => [getYearMonth(saving.month), saving]));
 
   const wishIds = new Set(wishes.map((wish) => wish.id));
+  const startDate = savings[0]?.month ?? '';
   for (const deposit of deposits) {
+    if (deposit.date < startDate) continue;
     if (!wishIds.has(deposit.wishId) || !isRegularDeposit(deposit)) continue;
     const saving = savingsByYearMonth.get(getYearMonth(deposit.date));
     if (saving) saving.amountMinor += deposit.amountMinor;

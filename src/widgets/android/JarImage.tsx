@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { SvgWidget } from 'react-native-android-widget';
 
+import type { Theme } from '@/theme/createTheme';
 import { createJarLayers, JAR_HEIGHT, JAR_WIDTH } from '@/theme/jarGeometry';
-import type { Theme } from '@/theme/ThemeContext';
 
 import { serializeJar } from './serializeJar';
 

@@ -1,7 +1,7 @@
 import type { ClickActionProps, HexColor } from 'react-native-android-widget';
 
 import type { Colors } from '@/theme/colors';
-import type { Theme } from '@/theme/ThemeContext';
+import type { Theme } from '@/theme/createTheme';
 
 import type { WidgetContent, WidgetLink } from '../createWidgetContent';
 

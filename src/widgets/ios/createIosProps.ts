@@ -1,7 +1,7 @@
 import type { Snapshot } from '@/domain/snapshot/Snapshot';
 import type { Colors } from '@/theme/colors';
+import type { Theme } from '@/theme/createTheme';
 import type { ColorScheme } from '@/theme/palettes';
-import type { Theme } from '@/theme/ThemeContext';
 
 import { createShapeJar, type ShapeJar, TRANSPARENT } from './createShapeJar';
 import {

@@ -1,3 +1,4 @@
+import type { Theme } from '@/theme/createTheme';
 import {
   type Coin,
   getFillLevelY,
@@ -6,7 +7,6 @@ import {
   JAR_WIDTH,
   listSubmergedCoins,
 } from '@/theme/jarGeometry';
-import type { Theme } from '@/theme/ThemeContext';
 
 /** expo-widgets draws no paths, so the jar is a stack of rounded rectangles and ellipses. */
 export interface JarShape {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
+import { useWishQuery } from '@/features/home/components/WishQueryProvider';
 import { useWishList } from '@/features/home/hooks/useWishList';
 import { useCloseScreen } from '@/features/navigation/hooks/useCloseScreen';
 import { useLocalizer } from '@/i18n/LocalizerContext';
@@ -17,7 +18,7 @@ import { SelectableCard } from './SelectableCard';
 export function BatchScreen(): ReactElement {
   const { t } = useLocalizer();
   const closeScreen = useCloseScreen();
-  const { wishes } = useWishList();
+  const { wishes } = useWishList(useWishQuery().query);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const wishIds = wishes.map((wish) => wish.id);
   const listedSelectedIds = wishIds.filter((wishId) => selectedIds.has(wishId));

@@ -1,83 +1,16 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useDeferredValue } from 'react';
 
-import { ReorderableList } from '@/components/reorder/ReorderableList';
-import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
-import type { Wish } from '@/domain/model';
-import { moveWish } from '@/domain/wishes/wishChanges';
-import { useCommit } from '@/features/startup/hooks/useCommit';
-import { useServices } from '@/features/startup/hooks/useRuntime';
-import { useLocalizer } from '@/i18n/LocalizerContext';
-import { CARD_ROW_MARGINS } from '@/theme/metrics';
 
-import { EmptyHome } from './EmptyHome';
-import { HomeHeader } from './HomeHeader';
-import { type HomeItem, HomeRow } from './HomeRow';
-import { NO_FILTERS, useWishQuery } from './WishQueryProvider';
-import { useWishList } from '../hooks/useWishList';
-
-/** wishes has its pinned wishes first. Without any, the list needs no headings. */
-function insertHeadings(wishes: readonly Wish[]): readonly HomeItem[] {
-  if (!wishes[0]?.pinned) return wishes;
-  const items: HomeItem[] = [{ id: 'heading:pinned', heading: 'pinned' }, ...wishes];
-  const firstUnpinnedIndex = wishes.findIndex((wish) => !wish.pinned);
-  if (firstUnpinnedIndex >= 0)
-    items.splice(firstUnpinnedIndex + 1, 0, { id: 'heading:others', heading: 'others' });
-  return items;
-}
-
-function renderItem({ item }: { item: HomeItem }): ReactElement {
-  return <HomeRow item={item} />;
-}
-
-function getItemType(item: HomeItem): string {
-  if ('heading' in item) return 'heading';
-  return item.images.length > 0 ? 'photoCard' : 'jarCard';
-}
-
-function getGroup(item: HomeItem): string | null {
-  if ('heading' in item) return null;
-  return item.pinned ? 'pinned' : 'others';
-}
+import { WishList } from './WishList';
+import { useWishQuery } from './WishQueryProvider';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useLocalizer();
-  const { haptics } = useServices();
-  const commitChange = useCommit();
-  const { query, updateQuery } = useWishQuery();
-  const { wishes, hiddenMatchCount } = useWishList();
-  const items = useMemo(() => insertHeadings(wishes), [wishes]);
-  const hasResults = wishes.length > 0;
-
+  // A keystroke or a chip paints first; the cards follow, and further typing interrupts them.
+  const deferredQuery = useDeferredValue(useWishQuery().query);
   return (
     <Screen>
-      <ReorderableList
-        items={items}
-        renderItem={renderItem}
-        getItemType={getItemType}
-        getGroup={getGroup}
-        isReorderEnabled={query.sortOrder === 'manual' && hasResults}
-        onMove={(move) => commitChange((data) => moveWish(data, move))}
-        onDragEvent={haptics.playHaptic}
-        ListHeaderComponent={<HomeHeader hasResults={hasResults} />}
-        ListEmptyComponent={<EmptyHome hiddenMatchCount={hiddenMatchCount} />}
-        ListFooterComponent={
-          hasResults && hiddenMatchCount > 0 ? (
-            <View style={CARD_ROW_MARGINS}>
-              <Banner
-                icon={EyeOff}
-                message={t('home.hiddenMatches', { count: hiddenMatchCount })}
-                action={{
-                  label: t('home.showHiddenMatches'),
-                  onPress: () => updateQuery(NO_FILTERS),
-                }}
-              />
-            </View>
-          ) : null
-        }
-      />
+      <WishList query={deferredQuery} />
     </Screen>
   );
 }

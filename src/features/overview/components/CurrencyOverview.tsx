@@ -1,5 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { HorizontalBarChart } from '@/components/charts/HorizontalBarChart';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -23,7 +23,10 @@ interface CurrencyOverviewProps {
   currency: CurrencyCode;
 }
 
-export function CurrencyOverview({ data, currency }: CurrencyOverviewProps): ReactElement {
+export const CurrencyOverview = memo(function CurrencyOverview({
+  data,
+  currency,
+}: CurrencyOverviewProps): ReactElement {
   const { t, formatMoney } = useLocalizer();
   const { getCategoryLabel } = useCategoryOptions();
   const now = useNow();
@@ -71,4 +74,4 @@ export function CurrencyOverview({ data, currency }: CurrencyOverviewProps): Rea
       </ChartCard>
     </>
   );
-}
+});

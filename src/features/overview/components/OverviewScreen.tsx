@@ -9,14 +9,14 @@ import { ScrollingTab } from '@/components/ui/ScrollingTab';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { CurrencyCode } from '@/domain/money/currency';
 import { listCurrenciesInUse } from '@/domain/overview/overview';
-import { useAppData } from '@/features/startup/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 
 import { CurrencyOverview } from './CurrencyOverview';
+import { useFocusedData } from '../hooks/useFocusedData';
 
 export function OverviewScreen(): ReactElement {
   const { t } = useLocalizer();
-  const data = useAppData((appData) => appData);
+  const data = useFocusedData();
   const [selectedCurrency, setSelectedCurrency] = useState<CurrencyCode>();
   const currencies = listCurrenciesInUse(data);
   const currency = currencies.find((code) => code === selectedCurrency) ?? currencies[0];

@@ -79,5 +79,6 @@ export function TotalsCard({ totals, currency }: TotalsCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stack: { gap: SPACING.sm },
   column: { flex: 1 },
 });

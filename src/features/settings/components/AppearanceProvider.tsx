@@ -3,7 +3,8 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'rea
 import { useColorScheme } from 'react-native';
 
 import { useAppData, useServices } from '@/features/startup/hooks/useRuntime';
-import { createTheme, ThemeContext } from '@/theme/ThemeContext';
+import { createTheme } from '@/theme/createTheme';
+import { ThemeContext } from '@/theme/ThemeContext';
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const { system } = useServices();
