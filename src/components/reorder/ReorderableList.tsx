@@ -18,6 +18,9 @@ import { useStableCallback } from './useStableCallback';
 
 const LONG_PRESS_MS = 350;
 
+/** About two cards beyond each edge. A sort or a search renders all mounted cards again. */
+const DRAW_DISTANCE = 200;
+
 // Scroll anchoring would follow the first row to its new position after a drop.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -104,6 +107,7 @@ export function ReorderableList<Item extends ReorderableItem>({
               data={items}
               renderItem={renderItem}
               keyExtractor={getItemId}
+              drawDistance={DRAW_DISTANCE}
               CellRendererComponent={ShiftingCell}
               maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
               contentContainerStyle={styles.content}

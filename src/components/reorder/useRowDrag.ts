@@ -13,7 +13,7 @@ import {
 /** A row lifted inside an edge zone does not scroll until the pointer has moved this far. */
 const SCROLL_START_DISTANCE = 12;
 
-export interface Drag {
+interface Drag {
   sourceIndex: number;
   range: IndexRange;
   rowHeight: number;

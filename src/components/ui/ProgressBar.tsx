@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { ContentColorName } from '@/theme/colors';
@@ -10,13 +10,23 @@ interface ProgressBarProps {
   percent: number;
   label: string;
   color?: ContentColorName;
+  /** False in a recycled row, where a new percent belongs to another record. */
+  isAnimated?: boolean;
 }
 
-/** Eases to a new percent. In a recycled row, give it the key of the row's record. */
-export function ProgressBar({ percent, label, color = 'accent' }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  percent,
+  label,
+  color = 'accent',
+  isAnimated = true,
+}: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const fillStyle: ViewStyle[] = [
+    styles.fill,
+    { width: `${percent}%`, backgroundColor: colors[color] },
+  ];
   return (
     <View
       accessible
@@ -27,17 +37,16 @@ export function ProgressBar({ percent, label, color = 'accent' }: ProgressBarPro
       aria-valuenow={Math.round(percent)}
       style={styles.track}
     >
-      <Animated.View
-        style={[
-          styles.fill,
-          {
-            width: `${percent}%`,
-            backgroundColor: colors[color],
-            transitionProperty: 'width',
-            transitionDuration: isMotionReduced ? 0 : DURATIONS_MS.fill,
-          },
-        ]}
-      />
+      {isAnimated && !isMotionReduced ? (
+        <Animated.View
+          style={[
+            fillStyle,
+            { transitionProperty: 'width', transitionDuration: DURATIONS_MS.fill },
+          ]}
+        />
+      ) : (
+        <View style={fillStyle} />
+      )}
     </View>
   );
 }

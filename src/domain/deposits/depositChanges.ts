@@ -5,7 +5,7 @@ import { toLocalDate } from '../dates/localDate';
 import { MAX_DEPOSIT_COUNT } from '../limits';
 import type { AppData, Deposit } from '../model';
 import { findTransferCounterpart } from './depositHistory';
-import { getSavedMinor } from './savedTotals';
+import { concatDeposits, getSavedMinor } from './savedTotals';
 import { assertAmountInRange } from '../money/assertAmountInRange';
 import type { CurrencyCode } from '../money/currency';
 import { replaceRecords, requireRecord } from '../records';
@@ -48,7 +48,7 @@ function appendDeposits(data: AppData, newDeposits: readonly Deposit[]): AppData
     requireRecord(data.wishes, wishId);
     assertAmountInRange(Math.abs(amountMinor), 1);
   }
-  return setDeposits(data, data.deposits.concat(newDeposits), newDeposits);
+  return setDeposits(data, concatDeposits(data.deposits, newDeposits), newDeposits);
 }
 
 function createDeposit(wishId: string, amountMinor: number, context: ChangeContext): Deposit {

@@ -1,17 +1,37 @@
-import { memoizeByIdentity } from '../memoizeByIdentity';
 import type { Deposit } from '../model';
 
-const getSavedTotals = memoizeByIdentity(
-  (deposits: readonly Deposit[]): ReadonlyMap<string, number> => {
-    const totalsByWishId = new Map<string, number>();
-    for (const { wishId, amountMinor } of deposits) {
-      totalsByWishId.set(wishId, (totalsByWishId.get(wishId) ?? 0) + amountMinor);
-    }
-    return totalsByWishId;
-  },
-);
+type SavedTotals = ReadonlyMap<string, number>;
+
+const totalsByDeposits = new WeakMap<readonly Deposit[], SavedTotals>();
+
+function sumByWishId(deposits: readonly Deposit[], initialTotals?: SavedTotals): SavedTotals {
+  const totals = new Map(initialTotals);
+  for (const { wishId, amountMinor } of deposits) {
+    totals.set(wishId, (totals.get(wishId) ?? 0) + amountMinor);
+  }
+  return totals;
+}
+
+function getSavedTotals(deposits: readonly Deposit[]): SavedTotals {
+  let totals = totalsByDeposits.get(deposits);
+  if (!totals) {
+    totals = sumByWishId(deposits);
+    totalsByDeposits.set(deposits, totals);
+  }
+  return totals;
+}
 
 /** Runs in constant time after one pass per deposits array. */
 export function getSavedMinor(deposits: readonly Deposit[], wishId: string): number {
   return getSavedTotals(deposits).get(wishId) ?? 0;
+}
+
+/** Returns deposits followed by newDeposits, and carries the totals over to spare that pass. */
+export function concatDeposits(
+  deposits: readonly Deposit[],
+  newDeposits: readonly Deposit[],
+): readonly Deposit[] {
+  const allDeposits = deposits.concat(newDeposits);
+  totalsByDeposits.set(allDeposits, sumByWishId(newDeposits, getSavedTotals(deposits)));
+  return allDeposits;
 }

@@ -1,4 +1,4 @@
-export interface Progress {
+interface Progress {
   percent: number;
   remainingMinor: number;
   overMinor: number;

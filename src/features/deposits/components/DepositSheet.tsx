@@ -25,7 +25,9 @@ export function DepositSheet({ wish }: { wish: Wish }): ReactElement {
   // The deposits at opening: while a save is pending, the store already holds the typed amount.
   const [deposits] = useState(store.state.getState().data.deposits);
   const [editedDeposit] = useState(() =>
-    deposits.find((deposit) => deposit.id === depositId && deposit.wishId === wish.id),
+    depositId === undefined
+      ? undefined
+      : deposits.find((deposit) => deposit.id === depositId && deposit.wishId === wish.id),
   );
   const counterpartTitle = useCounterpartTitle(editedDeposit);
   const returnToWish = useReturnToWish(wish.id);

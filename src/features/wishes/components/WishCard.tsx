@@ -84,7 +84,7 @@ export function WishCard({ wish, checkbox, ...touchableProps }: WishCardProps): 
               {formatRemaining(localizer, { ...wish, savedMinor })}
             </Text>
           ) : (
-            <WishProgress wish={wish} savedMinor={savedMinor} />
+            <WishProgress wish={wish} savedMinor={savedMinor} isAnimated={false} />
           )}
         </View>
       </View>

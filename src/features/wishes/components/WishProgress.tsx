@@ -12,17 +12,18 @@ import { SPACING } from '@/theme/metrics';
 interface WishProgressProps {
   wish: Wish;
   savedMinor: number;
+  isAnimated?: boolean;
 }
 
 /** The bar, the remaining amount and the percent of a wish that has a target. */
-export function WishProgress({ wish, savedMinor }: WishProgressProps): ReactElement {
+export function WishProgress({ wish, savedMinor, isAnimated }: WishProgressProps): ReactElement {
   const localizer = useLocalizer();
   const { percent, isComplete } = calculateProgress(savedMinor, wish.targetMinor);
   const color = isComplete ? 'success' : 'accent';
   return (
     <View style={styles.progress}>
       <ProgressBar
-        key={wish.id}
+        isAnimated={isAnimated}
         label={localizer.t('progress.label')}
         percent={percent}
         color={color}
