@@ -24,7 +24,7 @@ interface PersistentState {
   storageBackend: StorageBackend;
 }
 
-export interface PendingConfirmation extends ConfirmationRequest {
+interface PendingConfirmation extends ConfirmationRequest {
   resolve: (isConfirmed: boolean) => void;
 }
 
