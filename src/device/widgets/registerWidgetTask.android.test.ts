@@ -121,7 +121,7 @@ describe('BoardWidget', () => {
 
   it('links a free row to the wish editor', async () => {
     const { linkUrls } = await renderWidget('BoardWidget', [buildSnapshotWish()]);
-    expect(linkUrls).toEqual(['app://wish/camera/deposit', 'app://wish/new']);
+    expect(linkUrls).toEqual(['app://wish/camera/deposit', 'app://add-wish']);
   });
 
   it('omits the remaining amount at its minimum width', async () => {
@@ -138,9 +138,9 @@ it.each(['PhotoWallWidget', 'BoardWidget'])('%s marks a missing photo', async (n
 });
 
 describe.each([
-  ['JarWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://wish/new'],
+  ['JarWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://add-wish'],
   ['PhotoWallWidget', ['No photos yet', 'Pin a wish that has a photo.'], 'app://'],
-  ['BoardWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://wish/new'],
+  ['BoardWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://add-wish'],
 ])('the empty state of %s', (name, texts, url) => {
   it('is shown when there are no wishes', async () => {
     expect(await renderWidget(name, [])).toMatchObject({ texts, linkUrls: [url] });

@@ -123,7 +123,7 @@ describe('BoardWidget', () => {
 
   it('links a free row to the wish editor', async () => {
     const { linkUrls } = await renderWidget('BoardWidget', [buildSnapshotWish()]);
-    expect(linkUrls).toEqual(['app://wish/camera/deposit', 'app://wish/new']);
+    expect(linkUrls).toEqual(['app://wish/camera/deposit', 'app://add-wish']);
   });
 });
 
@@ -133,9 +133,9 @@ it.each(['PhotoWallWidget', 'BoardWidget'])('%s marks a missing photo', async (n
 });
 
 it.each([
-  ['JarWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://wish/new'],
+  ['JarWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://add-wish'],
   ['PhotoWallWidget', ['No photos yet', 'Pin a wish that has a photo.'], 'app://'],
-  ['BoardWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://wish/new'],
+  ['BoardWidget', ['Nothing to save for', 'Tap to add a wish.'], 'app://add-wish'],
 ])('%s says what to do when it is empty', async (name, texts, url) => {
   expect(await renderWidget(name, [])).toMatchObject({ texts, widgetUrls: [url] });
 });

@@ -21,8 +21,9 @@ it.each(['wish-1', 'a/b', 'a?b#c', 'two words', '100%', '相机', 'new'])(
 );
 
 it.each([
-  [HOME_URL, '/'],
-  [NEW_WISH_URL, '/wish/new'],
-])('opens the empty state link %s', async (url, pathname) => {
-  expect((await renderApp({ url: toPath(url) })).getPathname()).toBe(pathname);
+  [HOME_URL, 'Wishes'],
+  [NEW_WISH_URL, 'New wish'],
+])('routes the empty state link %s to the screen "%s"', async (url, expectedHeading) => {
+  await renderApp({ url: toPath(url) });
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +21,6 @@ import { JarWishSheet } from './JarWishSheet';
 export function JarWishCard(): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const router = useRouter();
   const { wishes, deposits, settings } = useAppData((data) => data);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const wish = selectJarWish(sortInHomeOrder(wishes), settings.widgetJarWishId);
@@ -34,7 +33,7 @@ export function JarWishCard(): ReactElement {
           title={t('widgets.emptyTitle')}
           caption={t('widgets.emptyJarHint')}
         />
-        <ListRow title={t('home.addWish')} onPress={() => router.navigate('/wish/new')} />
+        <ListRow title={t('home.addWish')} onPress={() => router.navigate('/add-wish')} />
       </ListGroup>
     );
   }

@@ -75,10 +75,10 @@ it('mounts only the first options of 2,000 wishes', async () => {
   expect(screen.getAllByRole('radio').length).toBeLessThan(50);
 });
 
-it('offers to add a wish when there is none', async () => {
-  const app = await renderApp({ url: '/widgets' });
+it('opens the wish editor from the empty jar', async () => {
+  await renderApp({ url: '/widgets' });
   await pressControl('Add a wish');
-  expect(app.getPathname()).toBe('/wish/new');
+  expect(screen.getByRole('heading', { name: 'New wish' })).toBeOnTheScreen();
 });
 
 it('explains how to add a widget on this platform only', async () => {
