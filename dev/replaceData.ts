@@ -9,3 +9,9 @@ export async function replaceData(store: AppStore, data: AppData): Promise<void>
   }
   await store.waitUntilIdle();
 }
+
+/** Replaces the wishes, deposits and categories with those of data, and keeps the settings. */
+export function replaceCollections(store: AppStore, data: AppData): Promise<void> {
+  const settings = { ...store.state.getState().data.settings, widgetJarWishId: null };
+  return replaceData(store, { ...data, settings });
+}

@@ -1,13 +1,12 @@
 import type configureWidgets from 'expo-widgets/plugin';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
+import type { Catalog } from '../src/i18n/Catalog';
 import { CATALOGS } from '../src/i18n/catalogs';
 import type { WidgetName } from '../src/widgets/selectWidgetWishes';
 
 type IosWidget = NonNullable<ReturnType<typeof configureWidgets>[1]['widgets']>[number];
 type AndroidWidget = WithAndroidWidgetsParams['widgets'][number];
-
-export type Catalog = (typeof CATALOGS)[keyof typeof CATALOGS];
 
 /** name is the widget's identifier in src/widgets; key selects its strings and preview image. */
 export const WIDGETS = [

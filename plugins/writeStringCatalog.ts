@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import mapValues from 'lodash/mapValues';
 
-import type { Catalog } from './widgetDefinitions';
+import type { Catalog } from '../src/i18n/Catalog';
 import { CATALOGS } from '../src/i18n/catalogs';
 
 export const STRING_CATALOG_FILE_NAME = 'Localizable.xcstrings';

@@ -4,7 +4,7 @@ import { deleteAllData } from '@/features/settings/services/deleteAllData';
 import type { Runtime } from '@/features/startup/services/createRuntime';
 import { router } from 'expo-router';
 
-import { replaceData } from '../replaceData';
+import { replaceCollections, replaceData } from '../replaceData';
 import type { DevControls } from './DevControls';
 import { loadSampleData } from '../sampleData/loadSampleData';
 import { listStoredFiles } from './services/openBrowserFileStore';
@@ -21,11 +21,8 @@ export function createDevControls(runtime: Runtime, device: SimulatedDevice): De
     documentFiles: services.documentFiles,
     getData,
     loadSampleData: () => loadSampleData(runtime),
-    async loadGeneratedData(options) {
-      const settings = { ...getData().settings, widgetJarWishId: null };
-      const data = generateData({ ...options, now: services.getNow() });
-      await replaceData(store, { ...data, settings });
-    },
+    loadGeneratedData: (options) =>
+      replaceCollections(store, generateData({ ...options, now: services.getNow() })),
     loadData: (data) => replaceData(store, data),
     updateSettings: (patch) => replaceData(store, updateSettings(getData(), patch)),
     deleteAllData: () => deleteAllData(runtime),

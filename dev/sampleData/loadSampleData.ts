@@ -1,7 +1,7 @@
 import type { Runtime } from '@/features/startup/services/createRuntime';
 import { Asset } from 'expo-asset';
 
-import { replaceData } from '../replaceData';
+import { replaceCollections } from '../replaceData';
 import { createSampleData, getPicturePath } from './createSampleData';
 import type { PictureName } from './sampleWishes';
 
@@ -29,7 +29,6 @@ export async function loadSampleData({ services, store, reminders }: Runtime): P
       await services.documentFiles.writeFile(getPicturePath(pictureName), bytes);
     }),
   );
-  const settings = { ...store.state.getState().data.settings, widgetJarWishId: null };
-  await replaceData(store, { ...createSampleData(services.getNow()), settings });
+  await replaceCollections(store, createSampleData(services.getNow()));
   await reminders.requestPermission();
 }

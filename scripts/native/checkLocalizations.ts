@@ -6,11 +6,12 @@ import { AndroidConfig } from 'expo/config-plugins';
 import mapValues from 'lodash/mapValues';
 
 import { LANGUAGES } from '@/domain/settings';
+import type { Catalog } from '@/i18n/Catalog';
 import { CATALOGS } from '@/i18n/catalogs';
 
 import { readText } from './readFiles';
 import { runCheck } from './runCheck';
-import { type Catalog, WIDGETS } from '../../plugins/widgetDefinitions';
+import { WIDGETS } from '../../plugins/widgetDefinitions';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 

@@ -12,12 +12,13 @@ import type { WidgetName } from '@/widgets/selectWidgetWishes';
 
 import { findImageUris } from './widgetImageFiles';
 import { listThumbnails } from './widgetImages';
+import { readJsonFile } from '../interfaces/fileContents';
 import type { FileStore } from '../interfaces/FileStore';
 
 /** A widget can be added before the app has ever run, when there is no snapshot file. */
 async function readSnapshot(documentFiles: FileStore): Promise<Snapshot> {
-  const file = await documentFiles.openFile(SNAPSHOT_PATH);
-  if (file) return JSON.parse(new TextDecoder().decode(await file.readBytes(0, file.byteCount)));
+  const snapshot = await readJsonFile<Snapshot>(documentFiles, SNAPSHOT_PATH);
+  if (snapshot) return snapshot;
   const locales = getLocales();
   return createSnapshot(
     createEmptyData(getDeviceCurrency(locales)),

@@ -2,11 +2,11 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
 import { RuleViolationError, type ChangeContext } from '../change';
-import { MAX_DEPOSIT_COUNT, MAX_WISH_COUNT } from '../limits';
 import type { AppData, Deposit, Wish } from '../model';
 import type { ParsedImport } from './importResult';
 import { mergeCategories } from './mergeCategories';
 import { detachInvalidTransfers } from './transferPairs';
+import { assertDepositCount, assertWishCount } from '../assertRecordCounts';
 import { renewNotificationId } from '../reminders/notificationId';
 import { getWishesById } from '../wishes/wishIndex';
 
@@ -39,18 +39,6 @@ function listNewDeposits(
     .map((deposit) => (existingIds.has(deposit.id) ? { ...deposit, id: createId() } : deposit));
 }
 
-function assertWithinLimits(wishCount: number, depositCount: number): void {
-  if (wishCount > MAX_WISH_COUNT) {
-    throw new RuleViolationError('wishLimit', `wishCount ${wishCount} exceeds ${MAX_WISH_COUNT}`);
-  }
-  if (depositCount > MAX_DEPOSIT_COUNT) {
-    throw new RuleViolationError(
-      'depositLimit',
-      `depositCount ${depositCount} exceeds ${MAX_DEPOSIT_COUNT}`,
-    );
-  }
-}
-
 function appendRecords<T>(records: readonly T[], newRecords: readonly T[]): readonly T[] {
   return newRecords.length === 0 ? records : [...records, ...newRecords];
 }
@@ -76,10 +64,8 @@ export function mergeImport(data: AppData, parsed: ParsedImport, context: Change
     createId,
   );
   if (newWishes.length === 0 && newCategories.length === 0) return data;
-  assertWithinLimits(
-    data.wishes.length + newWishes.length,
-    data.deposits.length + newDeposits.length,
-  );
+  assertWishCount(data.wishes.length + newWishes.length);
+  assertDepositCount(data.deposits.length + newDeposits.length);
 
   const firstSortIndex = (minBy(data.wishes, 'sortIndex')?.sortIndex ?? 0) - newWishes.length;
   const addedWishes = sortBy(newWishes, 'sortIndex').map((wish, index) => {

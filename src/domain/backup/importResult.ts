@@ -1,5 +1,6 @@
 import type { Category, Deposit, Timestamp, Wish } from '../model';
 import type { CurrencyCode } from '../money/currency';
+import type { DecimalSeparator } from '../money/parseAmount';
 import type { Settings } from '../settings';
 
 /** The size limit of a JSON or CSV file. Compare it with the file size before reading the file. */
@@ -10,7 +11,7 @@ export interface ImportOptions {
   now: Date;
   createId: () => string;
   /** The device's separator. It decides only what the file itself leaves ambiguous. */
-  decimalSeparator?: '.' | ',';
+  decimalSeparator?: DecimalSeparator;
 }
 
 export type FileErrorCode =

@@ -1,6 +1,8 @@
-import last from 'lodash/last';
-
-import { normalizeCategoryName, sortCategories } from '../categories/categoryNames';
+import {
+  getNextSortIndex,
+  normalizeCategoryName,
+  sortCategories,
+} from '../categories/categoryNames';
 import type { Category, Wish } from '../model';
 import type { ParsedImport } from './importResult';
 
@@ -20,7 +22,7 @@ export function mergeCategories(
   );
   const usedIds = new Set(parsed.wishes.map(({ categoryId }) => categoryId));
   const requiredIds = new Set(newWishes.map(({ categoryId }) => categoryId));
-  const firstSortIndex = (last(sortCategories(existingCategories))?.sortIndex ?? -1) + 1;
+  const firstSortIndex = getNextSortIndex(existingCategories);
 
   const newCategories: Category[] = [];
   const categoryIdsByFileId = new Map<string, string>();

@@ -2,7 +2,7 @@ import { RuleViolationError } from '../change';
 import type { AppData, Category } from '../model';
 import { calculateMovedRecords, type Move } from '../ordering';
 import { replaceRecords, requireRecord } from '../records';
-import { normalizeCategoryName, sortCategories } from './categoryNames';
+import { getNextSortIndex, normalizeCategoryName, sortCategories } from './categoryNames';
 
 function assertUniqueName(categories: readonly Category[], { id, name }: Category): void {
   const nameKey = normalizeCategoryName(name);
@@ -21,8 +21,7 @@ function assertUniqueName(categories: readonly Category[], { id, name }: Categor
 export function addCategory(data: AppData, categoryId: string, name: string): AppData {
   if (data.categories.some((category) => category.id === categoryId)) return data;
 
-  const lastCategory = sortCategories(data.categories)[data.categories.length - 1];
-  const sortIndex = lastCategory ? lastCategory.sortIndex + 1 : 0;
+  const sortIndex = getNextSortIndex(data.categories);
   const category = { id: categoryId, name: name.trim(), sortIndex };
   assertUniqueName(data.categories, category);
   return { ...data, categories: [...data.categories, category] };

@@ -12,6 +12,12 @@ export const sortCategories = memoizeByIdentity(
   (categories: readonly Category[]): readonly Category[] => sortBy(categories, 'sortIndex'),
 );
 
+/** Returns a sortIndex that follows all of categories. */
+export function getNextSortIndex(categories: readonly Category[]): number {
+  const lastCategory = sortCategories(categories).at(-1);
+  return lastCategory ? lastCategory.sortIndex + 1 : 0;
+}
+
 const getNamesById = memoizeByIdentity(
   (categories: readonly Category[]): ReadonlyMap<string | null, string> =>
     new Map(categories.map(({ id, name }) => [id, name])),

@@ -2,10 +2,10 @@ import isEqual from 'lodash/isEqual';
 
 import { RuleViolationError, type ChangeContext } from '../change';
 import { toLocalDate } from '../dates/localDate';
-import { MAX_DEPOSIT_COUNT } from '../limits';
 import type { AppData, Deposit } from '../model';
 import { findTransferCounterpart } from './depositHistory';
 import { concatDeposits, getSavedMinor } from './savedTotals';
+import { assertDepositCount } from '../assertRecordCounts';
 import { assertAmountInRange } from '../money/assertAmountInRange';
 import type { CurrencyCode } from '../money/currency';
 import { replaceRecords, requireRecord } from '../records';
@@ -38,12 +38,7 @@ function setDeposits(
 }
 
 function appendDeposits(data: AppData, newDeposits: readonly Deposit[]): AppData {
-  if (data.deposits.length + newDeposits.length > MAX_DEPOSIT_COUNT) {
-    throw new RuleViolationError(
-      'depositLimit',
-      `The deposit count would exceed ${MAX_DEPOSIT_COUNT}`,
-    );
-  }
+  assertDepositCount(data.deposits.length + newDeposits.length);
   for (const { wishId, amountMinor } of newDeposits) {
     requireRecord(data.wishes, wishId);
     assertAmountInRange(Math.abs(amountMinor), 1);

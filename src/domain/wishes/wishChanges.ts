@@ -1,9 +1,9 @@
 import { RuleViolationError, type ChangeContext } from '../change';
 import { toLocalDateTime } from '../dates/localDate';
 import { addOpeningDeposit } from '../deposits/depositChanges';
-import { MAX_WISH_COUNT } from '../limits';
 import type { AppData, LocalDate, RepeatInterval, Wish } from '../model';
 import { getTopSortIndex, sortInHomeOrder } from './sortWishes';
+import { assertWishCount } from '../assertRecordCounts';
 import { assertAmountInRange } from '../money/assertAmountInRange';
 import { calculateMovedRecords, type Move } from '../ordering';
 import { replaceRecords, requireRecord } from '../records';
@@ -71,9 +71,7 @@ export function addWish(
   context: ChangeContext,
 ): AppData {
   if (data.wishes.some((wish) => wish.id === wishId)) return data;
-  if (data.wishes.length >= MAX_WISH_COUNT) {
-    throw new RuleViolationError('wishLimit', `The wish count would exceed ${MAX_WISH_COUNT}`);
-  }
+  assertWishCount(data.wishes.length + 1);
   assertValidInput(data, input, context.now);
 
   const timestamp = context.now.toISOString();

@@ -1,3 +1,4 @@
+import { readJsonFile } from '@/device/interfaces/fileContents';
 import type { FileStore } from '@/device/interfaces/FileStore';
 import type { ParsedImport } from '@/domain/backup/importResult';
 import type { AppData } from '@/domain/model';
@@ -32,11 +33,10 @@ export async function relinkImages(
   parsed: ParsedImport,
   currentData: AppData,
 ): Promise<ParsedImport> {
-  const file = await documentFiles.openFile(getImageIndexPath(`${BACKUP_DIRECTORY}/${backupName}`));
-  if (!file) return parsed;
-  const index: ImageIndex = JSON.parse(
-    new TextDecoder().decode(await file.readBytes(0, file.byteCount)),
-  );
+  const indexPath = getImageIndexPath(`${BACKUP_DIRECTORY}/${backupName}`);
+  const index = await readJsonFile<ImageIndex>(documentFiles, indexPath);
+  if (!index) return parsed;
+
   const currentWishes = getWishesById(currentData.wishes);
   const pathsByWishId = new Map(index.filter(([wishId]) => !currentWishes.has(wishId)));
   const fileNames = await documentFiles.listFiles(IMAGE_DIRECTORY);

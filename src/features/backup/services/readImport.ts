@@ -1,3 +1,4 @@
+import { readAllBytes } from '@/device/interfaces/fileContents';
 import type { ReadableFile } from '@/device/interfaces/FileStore';
 import type { ExportFormat } from '@/device/interfaces/SharingService';
 import {
@@ -33,7 +34,7 @@ async function readTextImport(
   reportProgress: ProgressReporter,
 ): Promise<ReadResult> {
   if (file.byteCount > MAX_IMPORT_BYTE_COUNT) return { isValid: false, errorCode: 'fileTooLarge' };
-  const bytes = await file.readBytes(0, file.byteCount);
+  const bytes = await readAllBytes(file);
   await reportProgress(PARSING_FRACTION);
   const parsed = parseImportFile(bytes, options);
   if (!parsed.isValid) return parsed;

@@ -1,3 +1,4 @@
+import { readAllBytes } from '@/device/interfaces/fileContents';
 import type { Services } from '@/device/interfaces/Services';
 
 import { createDraftPath, createImagePath } from './imagePaths';
@@ -24,7 +25,7 @@ export async function copyDraftImage(services: Services, draftPath: string): Pro
   const draftFile = await services.cacheFiles.openFile(draftPath);
   if (!draftFile) throw new Error(`Draft image "${draftPath}" is missing`);
   const path = createImagePath(services.createId);
-  await services.documentFiles.writeFile(path, await draftFile.readBytes(0, draftFile.byteCount));
+  await services.documentFiles.writeFile(path, await readAllBytes(draftFile));
   return path;
 }
 

@@ -6,12 +6,7 @@ import { BACKUP_DIRECTORY, EXPORT_DIRECTORY } from '@/features/backup/services/b
 import { DRAFT_DIRECTORY, IMAGE_DIRECTORY } from '@/features/images/services/imagePaths';
 import type { Runtime } from '@/features/startup/services/createRuntime';
 import { createSnapshotListener } from '@/features/widgets/services/createSnapshotListener';
-
-/** Like Promise.all, but rejects only after every task has settled. */
-async function waitForAllTasks(tasks: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(tasks);
-  await Promise.all(tasks);
-}
+import { waitForAllTasks } from '@/store/waitForAllTasks';
 
 async function cancelAllNotifications(notifications: NotificationService): Promise<void> {
   const scheduledNotifications = await notifications.listScheduledNotifications();

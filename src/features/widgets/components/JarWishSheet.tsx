@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { getSavedMinor } from '@/domain/deposits/savedTotals';
 import type { Wish } from '@/domain/model';
-import { updateSettings } from '@/domain/updateSettings';
 import { sortInHomeOrder } from '@/domain/wishes/sortWishes';
-import { useCommit } from '@/features/startup/hooks/useCommit';
+import { useUpdateSettings } from '@/features/settings/hooks/useUpdateSettings';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
 import { formatRemaining } from '@/i18n/formatProgress';
 import { useLocalizer } from '@/i18n/LocalizerContext';
@@ -19,7 +18,7 @@ interface JarWishSheetProps {
 export function JarWishSheet({ selectedWish, onClose }: JarWishSheetProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const commitChange = useCommit();
+  const updateSettings = useUpdateSettings();
   const { wishes, deposits } = useAppData((data) => data);
   const selectableWishes = sortInHomeOrder(wishes).filter(
     (wish) => wish.state === 'want' || wish === selectedWish,
@@ -37,9 +36,7 @@ export function JarWishSheet({ selectedWish, onClose }: JarWishSheetProps): Reac
       values={[null, ...selectableWishes]}
       selectedValue={selectedWish}
       describeOption={describeOption}
-      onSelect={(wish) =>
-        void commitChange((data) => updateSettings(data, { widgetJarWishId: wish?.id ?? null }))
-      }
+      onSelect={(wish) => updateSettings({ widgetJarWishId: wish?.id ?? null })}
       onClose={onClose}
     />
   );

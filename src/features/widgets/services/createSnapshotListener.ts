@@ -3,6 +3,7 @@ import { createSnapshot } from '@/domain/snapshot/createSnapshot';
 import { SNAPSHOT_PATH } from '@/domain/snapshot/snapshotPaths';
 import { resolveLocale } from '@/i18n/resolveLocale';
 import type { SaveListener } from '@/store/createAppStore';
+import { waitForAllTasks } from '@/store/waitForAllTasks';
 
 /**
  * Every event sends a whole snapshot to the file, then to the widgets and the watch, so the next
@@ -13,16 +14,12 @@ export function createSnapshotListener(services: Services): SaveListener {
   return async ({ data }) => {
     const locale = resolveLocale(data.settings.language, system.getLocales());
     const snapshot = createSnapshot(data, locale);
-    const fileResults = await Promise.allSettled([
-      documentFiles.writeFile(SNAPSHOT_PATH, JSON.stringify(snapshot)),
-    ]);
-    const publishResults = await Promise.allSettled([
+    const fileWrite = documentFiles.writeFile(SNAPSHOT_PATH, JSON.stringify(snapshot));
+    await Promise.allSettled([fileWrite]);
+    await waitForAllTasks([
+      fileWrite,
       widgets.publishSnapshot(snapshot),
       watch?.publishSnapshot(snapshot),
     ]);
-    const failure = [...fileResults, ...publishResults].find(
-      (result) => result.status === 'rejected',
-    );
-    if (failure) throw failure.reason;
   };
 }

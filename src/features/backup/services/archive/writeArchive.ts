@@ -1,6 +1,7 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import sumBy from 'lodash/sumBy';
 
+import { readAllBytes } from '@/device/interfaces/fileContents';
 import type { AppendBytes } from '@/device/interfaces/FileStore';
 import type { Services } from '@/device/interfaces/Services';
 import { MAX_IMPORT_BYTE_COUNT } from '@/domain/backup/importResult';
@@ -71,7 +72,7 @@ export async function writeArchive(
       const imageFile = await services.documentFiles.openFile(imagePath);
       if (!imageFile) continue;
       const entryName = `photos/${wishIndex + 1}-${entryNames.length + 1}.jpg`;
-      zipWriter.addPhoto(entryName, await imageFile.readBytes(0, imageFile.byteCount));
+      zipWriter.addPhoto(entryName, await readAllBytes(imageFile));
       entryNames.push(entryName);
     }
     photoIndex.push({ wishId: wish.id, entryNames });
