@@ -6,6 +6,7 @@ import { buildCategory, buildDeposit, buildWish } from '@test/builders';
 
 import {
   answerDialog,
+  chooseFile,
   getButton,
   getCard,
   getData,
@@ -15,6 +16,7 @@ import {
   openTab,
   restartApp,
   selectOption,
+  waitUntilIdle,
 } from './support/app';
 import { expect, test } from './support/test';
 
@@ -42,11 +44,10 @@ async function exportFile(page: Page, rowLabel: string) {
 
 async function openPreview(page: Page, file: { name: string; buffer: Buffer }) {
   await openTab(page, 'Settings');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Import JSON, CSV or ZIP').tap(),
-  ]);
-  await fileChooser.setFiles({ ...file, mimeType: 'application/octet-stream' });
+  await chooseFile(page, 'Import JSON, CSV or ZIP', {
+    ...file,
+    mimeType: 'application/octet-stream',
+  });
 }
 
 async function deleteAllData(page: Page) {
@@ -111,7 +112,7 @@ test('acceptance 11: a JSON export restores the same wishes, deposits and progre
   expect(await getData(page)).toEqual(expectedData);
 });
 
-test('acceptance 12: a random text file is refused and changes nothing', async ({ page }) => {
+test('acceptance 12: a random text file is rejected and changes nothing', async ({ page }) => {
   await openAppWithData(page, RECORDS);
   const expectedData = await getData(page);
 
@@ -171,7 +172,7 @@ test('the automatic backup undoes Replace all, photos included', async ({ page }
 
 test('the empty home restores the daily backup after storage was lost', async ({ page }) => {
   await openAppWithData(page, RECORDS);
-  await page.evaluate(() => window.brimfulDev.waitUntilIdle());
+  await waitUntilIdle(page);
   await page.clock.fastForward('24:00:00');
   await openTab(page, 'Settings');
   await selectOption(page, 'Willow');

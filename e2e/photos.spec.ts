@@ -1,15 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { answerDialog, getButton, getCard, openApp, restartApp } from './support/app';
+import { answerDialog, chooseFile, getButton, getCard, openApp, restartApp } from './support/app';
 import { saveForm, startWish } from './support/flows';
 import { expect, test } from './support/test';
 
 async function startWishWithPhoto(page: Page) {
   await openApp(page);
   await startWish(page, { title: 'Bike' });
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').tap();
-  await (await fileChooser).setFiles('dev/sampleData/pictures/bike.jpg');
+  await chooseFile(page, 'Library', 'dev/sampleData/pictures/bike.jpg');
   await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
 }
 

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getData, getField, getVisibleText, openApp, selectOption } from './support/app';
+import {
+  getButton,
+  getData,
+  getField,
+  getVisibleText,
+  openApp,
+  selectOption,
+  waitUntilIdle,
+} from './support/app';
 import { pickDate, saveForm, startWish } from './support/flows';
 import { expect, test } from './support/test';
 
@@ -14,7 +22,7 @@ async function receiveNotification(page: Page) {
   await startWishWithReminder(page, '2027-01-09T10:02');
   await saveForm(page);
   await getButton(page, 'Back').tap();
-  await page.evaluate(() => window.brimfulDev.waitUntilIdle());
+  await waitUntilIdle(page);
   await page.clock.fastForward('02:00');
   return page.getByRole('alert', { name: 'Notification' });
 }
@@ -60,7 +68,7 @@ test('a monthly reminder keeps 09:00 and falls back to the last day of a short m
   await startWishWithReminder(page, '2027-01-31T09:00');
   await selectOption(page, 'Monthly');
   await saveForm(page);
-  await page.evaluate(() => window.brimfulDev.waitUntilIdle());
+  await waitUntilIdle(page);
 
   const notifications = await page.evaluate(() => window.brimfulDev.listScheduledNotifications());
   const times = notifications.map(({ date }) => date.toISOString()).sort();

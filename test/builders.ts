@@ -1,6 +1,7 @@
 import type { ChangeContext } from '@/domain/change';
 import type { AppData, Category, Deposit, Wish } from '@/domain/model';
 import { createEmptyData } from '@/domain/model';
+import type { WishInput } from '@/domain/wishes/wishChanges';
 
 export const NOW = new Date('2027-01-09T12:00:00.000Z');
 const CREATED_AT = '2027-01-01T12:00:00.000Z';
@@ -24,6 +25,24 @@ export function buildWish(overrides: Partial<Wish> = {}): Wish {
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     stateChangedAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+/** The editor input that leaves buildWish() as it is. */
+export function buildWishInput(overrides: Partial<WishInput> = {}): WishInput {
+  return {
+    title: 'Camera',
+    images: [],
+    targetMinor: 120_000,
+    currency: 'USD',
+    link: null,
+    notes: '',
+    categoryId: null,
+    priority: 'medium',
+    reminderAt: null,
+    repeatInterval: null,
+    targetDate: null,
     ...overrides,
   };
 }

@@ -1,8 +1,7 @@
-import { parseImportFile } from '@/domain/backup/parseImportFile';
-import { serializeJsonBackup } from '@/domain/backup/serializeJsonBackup';
 import { getSavedMinor } from '@/domain/deposits/savedTotals';
 import { calculateSavingsPlan } from '@/domain/plans/savingsPlan';
-import { buildContext, NOW } from '@test/builders';
+import { NOW } from '@test/builders';
+import { exportJson, parseFile } from '@test/import/importHelpers';
 import * as fc from 'fast-check';
 import uniqBy from 'lodash/uniqBy';
 
@@ -13,12 +12,7 @@ const OPTIONS = { wishCount: 200, depositCount: 2_000, seed: 1, now: NOW };
 
 /** An import checks every rule of the data model. */
 function expectValidData(data) {
-  const backup = serializeJsonBackup(data, { now: NOW, appVersion: '1.0.0' });
-  const options = { defaultCurrency: 'USD', ...buildContext() };
-
-  const result = parseImportFile(new TextEncoder().encode(backup), options);
-
-  expect(result).toMatchObject({ isValid: true, rowErrors: [], notices: [] });
+  expect(parseFile(exportJson(data))).toMatchObject({ isValid: true, rowErrors: [], notices: [] });
 }
 
 describe('createSampleData', () => {

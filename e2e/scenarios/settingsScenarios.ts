@@ -6,7 +6,7 @@ import { MANIFEST_KEY } from '@/storage/storageKeys';
 import { DEFAULT_ACCENTS } from '@/theme/palettes';
 
 import { openRoute, openSampleRoute, type Scenario, scrollToEnd, tapButton } from './Scenario';
-import { getButton, getVisibleText, openApp } from '../support/app';
+import { chooseFile, getButton, getVisibleText, openApp } from '../support/app';
 
 function createThemeScenario(theme: ThemeName): Scenario {
   return async (page) => {
@@ -20,9 +20,7 @@ function createThemeScenario(theme: ThemeName): Scenario {
 
 async function importFixture(page: Page, t: TFunction, fileName: string) {
   await openSampleRoute(page, '/settings');
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, t('backup.import.start'));
-  await (await fileChooser).setFiles(`test/fixtures/import/${fileName}`);
+  await chooseFile(page, t('backup.import.start'), `test/fixtures/import/${fileName}`);
 }
 
 export const SETTINGS_SCENARIOS: Record<string, Scenario> = {

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import type { AppData } from '@/domain/model';
 import { buildData } from '@test/builders';
@@ -22,8 +22,12 @@ export async function openAppWithSampleData(page: Page) {
   await page.evaluate(() => window.brimfulDev.loadSampleData());
 }
 
-export async function restartApp(page: Page, path = '/') {
+export async function waitUntilIdle(page: Page) {
   await page.evaluate(() => window.brimfulDev.waitUntilIdle());
+}
+
+export async function restartApp(page: Page, path = '/') {
+  await waitUntilIdle(page);
   await openApp(page, path);
 }
 
@@ -59,4 +63,17 @@ export async function selectOption(page: Page, name: string | RegExp) {
 export async function answerDialog(page: Page, name: string) {
   await page.getByRole('alertdialog').getByRole('button', { name, exact: true }).tap();
   await expect(page.getByRole('alertdialog')).toBeHidden();
+}
+
+/** Taps the button that opens the file chooser, and selects file in it. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string | RegExp,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, buttonName).tap(),
+  ]);
+  await fileChooser.setFiles(file);
 }

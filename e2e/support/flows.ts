@@ -31,8 +31,8 @@ export async function startDeposit(page: Page, amountText: string) {
 }
 
 /** value is `2027-04-03` or `2027-04-03T09:00`. */
-export async function pickDate(page: Page, rowLabel: string, value: string, doneLabel = 'Done') {
+export async function pickDate(page: Page, rowLabel: string, value: string) {
   await getButton(page, new RegExp(`^${rowLabel}`)).tap();
   await page.locator('input[type^="date"]').fill(value);
-  await getButton(page, doneLabel).tap();
+  await getButton(page, 'Done').tap();
 }

@@ -9,9 +9,7 @@ import {
   readValidContent,
 } from '@test/backup/backupFixtures';
 import { buildData, buildWish } from '@test/builders';
-import { startRuntime } from '@test/fakes/startRuntime';
-
-type TestRuntime = Awaited<ReturnType<typeof startRuntime>>;
+import { startRuntime, type TestRuntime } from '@test/fakes/startRuntime';
 
 export const REMINDER_AT = '2027-02-01T09:00:00.000Z';
 export const TENT_DATA = buildData({

@@ -52,11 +52,9 @@ function createFakePublisher() {
     failures,
     /** The last published snapshot. */
     snapshot: null as Snapshot | null,
-    publishCount: 0,
     async publishSnapshot(snapshot: Snapshot) {
       failures.throwIfFailing('publishSnapshot');
       publisher.snapshot = snapshot;
-      publisher.publishCount += 1;
     },
   };
   return publisher;

@@ -26,7 +26,6 @@ export function createFakeSystem() {
     appliedAppearance: null as { appearance: Appearance; backgroundColor: string } | null,
     isSplashScreenVisible: true,
     openedLinks: [] as string[],
-    appSettingsOpenCount: 0,
     cacheClearCount: 0,
 
     /** Simulates the app's return from the background. */
@@ -48,7 +47,6 @@ export function createFakeSystem() {
     },
     async openAppSettings() {
       failures.throwIfFailing('openAppSettings');
-      system.appSettingsOpenCount += 1;
     },
     async clearLibraryCaches() {
       failures.throwIfFailing('clearLibraryCaches');

@@ -30,3 +30,5 @@ export async function startRuntime(
     },
   };
 }
+
+export type TestRuntime = Awaited<ReturnType<typeof startRuntime>>;

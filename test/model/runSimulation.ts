@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import times from 'lodash/times';
 
+import { createImportGenerator, exportFile } from './backupCommands';
 import * as categoryCommands from './categoryCommands';
 import { type CommandGenerator, createSimulation, type Simulation } from './createSimulation';
 import * as depositCommands from './depositCommands';
@@ -9,7 +10,7 @@ import type { Invariant } from './invariants';
 import * as lifecycleActions from './lifecycleActions';
 import * as listCommands from './listCommands';
 import { runCommands } from './runCommands';
-import { createImportGenerator, exportFile, generateUpdateSettings } from './settingsCommands';
+import { generateUpdateSettings } from './settingsCommands';
 import { generateAddWish, generateEditWish } from './wishCommands';
 
 /** Returns the outcome of each thing that it did; none when it had nothing to act on. */

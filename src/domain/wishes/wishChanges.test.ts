@@ -1,26 +1,21 @@
-import { buildContext, buildData, buildDeposit, buildWish, NOW } from '@test/builders';
+import {
+  buildContext,
+  buildData,
+  buildDeposit,
+  buildWish,
+  buildWishInput,
+  NOW,
+} from '@test/builders';
 import { describeInTimeZones } from '@test/describeInTimeZones';
 import { expectRuleViolation } from '@test/expectRuleViolation';
 
 import { MAX_AMOUNT_MINOR, MAX_WISH_COUNT } from '../limits';
 import { sortInHomeOrder } from './sortWishes';
-import { addWish, deleteWishes, editWish, moveWish, type WishInput } from './wishChanges';
+import { addWish, deleteWishes, editWish, moveWish } from './wishChanges';
 
 const PAST_TIMESTAMP = '2027-01-02T09:00:00.000Z';
 const FUTURE_TIMESTAMP = '2027-02-01T09:00:00.000Z';
-const INPUT: WishInput = {
-  title: 'Tent',
-  images: [],
-  targetMinor: 50_000,
-  currency: 'USD',
-  link: null,
-  notes: '',
-  categoryId: null,
-  priority: 'high',
-  reminderAt: null,
-  repeatInterval: null,
-  targetDate: null,
-};
+const INPUT = buildWishInput({ title: 'Tent', targetMinor: 50_000, priority: 'high' });
 
 function applyAddition(inputOverrides = {}, { data = buildData(), openingMinor = 0 } = {}) {
   return addWish(data, 'new', { ...INPUT, ...inputOverrides }, openingMinor, buildContext());

@@ -4,11 +4,9 @@ import type { Change } from '@/domain/change';
 import { deleteAllData } from '@/features/settings/services/deleteAllData';
 import { buildCategory, buildData, buildWish, NOW } from '@test/builders';
 import { describeInTimeZones } from '@test/describeInTimeZones';
-import { startRuntime } from '@test/fakes/startRuntime';
+import { startRuntime, type TestRuntime } from '@test/fakes/startRuntime';
 
 import { listBackups } from './automaticBackups';
-
-type TestRuntime = Awaited<ReturnType<typeof startRuntime>>;
 
 function startWithWish() {
   return startRuntime(buildData({ wishes: [buildWish({ title: 'Initial' })] }));
@@ -123,14 +121,21 @@ describe('daily backups', () => {
     expect(await listBackedUpTitles(runtime)).toEqual(['Initial']);
   });
 
-  it('lists the time and the wish count, and ignores other files', async () => {
+  it('lists the time and the wish count', async () => {
     const runtime = await startWithWish();
-    await runtime.services.documentFiles.writeFile('backups/.DS_Store', '');
     await runtime.commitAndWait(setTitle('First'));
 
     expect(await listBackups(runtime.services.documentFiles, 'daily')).toMatchObject([
       { createdAt: NOW, wishCount: 1 },
     ]);
+  });
+
+  it('ignores other files in the backup directory', async () => {
+    const runtime = await startWithWish();
+    await runtime.services.documentFiles.writeFile('backups/.DS_Store', '');
+    await runtime.commitAndWait(setTitle('First'));
+
+    expect(await listBackedUpTitles(runtime)).toEqual(['Initial']);
   });
 });
 

@@ -1,7 +1,6 @@
 import type { Change } from '@/domain/change';
 import { deleteWishes, editWish } from '@/domain/wishes/wishChanges';
-import { buildData, buildWish } from '@test/builders';
-import { buildWishInput } from '@test/fakes/buildWishInput';
+import { buildData, buildWish, buildWishInput } from '@test/builders';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { startRuntime } from '@test/fakes/startRuntime';
 

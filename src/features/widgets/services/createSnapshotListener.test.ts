@@ -11,10 +11,10 @@ import { updateSettings } from '@/domain/updateSettings';
 import { patchWishes } from '@/domain/wishes/batchChanges';
 import { addWish, deleteWishes, editWish, moveWish } from '@/domain/wishes/wishChanges';
 import { deleteAllData } from '@/features/settings/services/deleteAllData';
-import { createRuntime } from '@/features/startup/services/createRuntime';
-import { buildData, buildDeposit, buildWish } from '@test/builders';
+import { buildData, buildDeposit, buildWish, buildWishInput } from '@test/builders';
 import { toBytes } from '@test/fakes/createFakeFileStore';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { startRuntime } from '@test/fakes/startRuntime';
 
 import { createSnapshotListener } from './createSnapshotListener';
 
@@ -22,19 +22,11 @@ const DATA = buildData({
   wishes: [buildWish(), buildWish({ id: 'wish-2', title: 'Bike', sortIndex: 1 })],
   deposits: [buildDeposit()],
 });
-const WISH_INPUT = {
+const WISH_INPUT = buildWishInput({
   title: 'Tent',
   images: ['images/tent.jpg'],
   targetMinor: 60_000,
-  currency: 'USD',
-  link: null,
-  notes: '',
-  categoryId: null,
-  priority: 'low',
-  reminderAt: null,
-  repeatInterval: null,
-  targetDate: null,
-};
+});
 const DEPOSIT_INPUT = { amountMinor: 60_000, note: '', date: '2027-01-09' };
 const TRANSFER = { sourceWishId: 'wish-1', destinationWishId: 'wish-2', amountMinor: 12_000 };
 
@@ -45,21 +37,8 @@ function parseCsv(context) {
   });
 }
 
-async function startRuntime(services = createFakeServices()) {
-  services.repository.data = DATA;
-  const runtime = createRuntime(services);
-  await runtime.store.loadData();
-  await runtime.store.waitUntilIdle();
-  return runtime;
-}
-
-async function commitChange({ store }, change) {
-  await store.commitChange(change);
-  await store.waitUntilIdle();
-}
-
 function setTheme(runtime, theme) {
-  return commitChange(runtime, (data) => updateSettings(data, { theme }));
+  return runtime.commitAndWait((data) => updateSettings(data, { theme }));
 }
 
 /** Returns the snapshots of the file, the widgets and the watch, in that order. */
@@ -73,7 +52,7 @@ function expectSnapshots(runtime, expectedFields) {
 }
 
 it('publishes after a successful load', async () => {
-  expectSnapshots(await startRuntime(), {
+  expectSnapshots(await startRuntime(DATA), {
     wishes: [{ title: 'Camera', percent: 25 }, { title: 'Bike' }],
   });
 });
@@ -127,14 +106,14 @@ it.each([
     [{ title: 'Lamp', percent: 40 }],
   ],
 ])('publishes after %s', async (_description, change, expectedWishes) => {
-  const runtime = await startRuntime();
-  await commitChange(runtime, change);
+  const runtime = await startRuntime(DATA);
+  await runtime.commitAndWait(change);
   expectSnapshots(runtime, { wishes: expectedWishes });
 });
 
 it('publishes after a merging import', async () => {
-  const runtime = await startRuntime();
-  await commitChange(runtime, (data, context) => mergeImport(data, parseCsv(context), context));
+  const runtime = await startRuntime(DATA);
+  await runtime.commitAndWait((data, context) => mergeImport(data, parseCsv(context), context));
   const importedWish = expect.objectContaining({ title: 'Lamp', percent: 40 });
   expectSnapshots(runtime, { wishes: expect.arrayContaining([importedWish]) });
 });
@@ -146,19 +125,19 @@ it.each([
   { appearance: 'dark' },
   { widgetJarWishId: 'wish-2' },
 ])('publishes after the setting %j', async (patch) => {
-  const runtime = await startRuntime();
-  await commitChange(runtime, (data) => updateSettings(data, patch));
+  const runtime = await startRuntime(DATA);
+  await runtime.commitAndWait((data) => updateSettings(data, patch));
   expectSnapshots(runtime, patch);
 });
 
 it('publishes an empty snapshot after Delete all data', async () => {
-  const runtime = await startRuntime();
+  const runtime = await startRuntime(DATA);
   await deleteAllData(runtime);
   expectSnapshots(runtime, { wishes: [] });
 });
 
 it('does not publish a change that failed to save', async () => {
-  const runtime = await startRuntime();
+  const runtime = await startRuntime(DATA);
   runtime.services.repository.failures.failOnce('saveData');
   await setTheme(runtime, 'rose');
   expectSnapshots(runtime, { theme: 'sakura' });
@@ -167,7 +146,7 @@ it('does not publish a change that failed to save', async () => {
 it('does not publish after a failed load', async () => {
   const services = createFakeServices();
   services.repository.loadData = async () => ({ status: 'failed', errorCode: 'readFailed' });
-  expect(listSnapshots(await startRuntime(services))).toEqual([null, null, null]);
+  expect(listSnapshots(await startRuntime(DATA, services))).toEqual([null, null, null]);
 });
 
 describe.each([
@@ -178,7 +157,7 @@ describe.each([
   let runtime;
 
   beforeEach(async () => {
-    runtime = await startRuntime();
+    runtime = await startRuntime(DATA);
     runtime.services[serviceName].failures.failAlways(methodName);
     await setTheme(runtime, 'rose');
   });
@@ -189,7 +168,7 @@ describe.each([
 
   it('retries with the next change', async () => {
     runtime.services[serviceName].failures.clearFailures();
-    await commitChange(runtime, (data) => deleteDeposit(data, 'deposit-1'));
+    await runtime.commitAndWait((data) => deleteDeposit(data, 'deposit-1'));
     expectSnapshots(runtime, { theme: 'rose' });
   });
 

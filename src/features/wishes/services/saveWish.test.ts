@@ -1,8 +1,7 @@
 import { editWish, type WishInput } from '@/domain/wishes/wishChanges';
 import { createDraftImage, resolveImageUri } from '@/features/images/services/draftImages';
 import { SAVE_FAILED } from '@/store/createAppStore';
-import { buildData, buildWish, NOW } from '@test/builders';
-import { buildWishInput } from '@test/fakes/buildWishInput';
+import { buildData, buildWish, buildWishInput, NOW } from '@test/builders';
 import { buildJpegBytes } from '@test/fakes/createFakePhotos';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 import { startRuntime } from '@test/fakes/startRuntime';
