@@ -8,7 +8,7 @@ export async function getCenter(locator: Locator) {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Puts a finger on locator through the browser's own touch input. */
+/** Dispatches touchStart at the center of locator, through the DevTools protocol. */
 export async function startTouch(page: Page, locator: Locator) {
   const session = await page.context().newCDPSession(page);
   const point = await getCenter(locator);

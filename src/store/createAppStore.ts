@@ -132,7 +132,7 @@ export function createAppStore(dependencies: AppStoreDependencies): AppStore {
   }
 
   async function commitChange(change: Change): Promise<CommitResult> {
-    // A change computed before a pending reset would overwrite loaded data or revive cleared data.
+    // A change computed before a pending reset would overwrite the result of that load or clear.
     while (pendingResetCount > 0) await repositoryQueue.waitForTasks();
 
     let data: AppData;

@@ -6,7 +6,7 @@ function createSubscribedEmitter() {
   return { emitter, listener, removeListener: emitter.addListener(listener) };
 }
 
-const waitForever = () => new Promise<void>(() => {});
+const createPendingPromise = () => new Promise<void>(() => {});
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -43,7 +43,7 @@ describe('createDeferredEmitter', () => {
 
   it('does not overlap the calls of one listener', async () => {
     const { emitter, listener } = createSubscribedEmitter();
-    listener.mockImplementationOnce(waitForever);
+    listener.mockImplementationOnce(createPendingPromise);
 
     [1, 2].forEach(emitter.emitEvent);
     await jest.runAllTimersAsync();
@@ -53,7 +53,7 @@ describe('createDeferredEmitter', () => {
 
   it('does not let a slow listener delay another', async () => {
     const { emitter, listener } = createSubscribedEmitter();
-    emitter.addListener(waitForever);
+    emitter.addListener(createPendingPromise);
 
     [1, 2].forEach(emitter.emitEvent);
     await jest.runAllTimersAsync();

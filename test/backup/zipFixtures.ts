@@ -44,6 +44,6 @@ export function rezipWithPhotoIndex(photoIndex: unknown) {
   }));
 }
 
-export async function expectRefusal(content: string | Uint8Array, errorCode: string) {
+export async function expectReadError(content: string | Uint8Array, errorCode: string) {
   expect(await readImportBytes(content)).toEqual({ isValid: false, errorCode });
 }

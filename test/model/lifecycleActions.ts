@@ -16,7 +16,7 @@ export async function runRestart(simulation: Simulation) {
   return ['done'];
 }
 
-/** A start whose load fails must change nothing, and a retry must bring everything back. */
+/** A start whose load fails must change nothing, and a retry must load all data. */
 export async function runFailedStart(simulation: Simulation) {
   injectFault(simulation, 'storage');
   await restartApp(simulation);

@@ -58,7 +58,7 @@ export function adoptMatchingModel(simulation: Simulation, candidateModels: Mode
   )!;
 }
 
-/** Ends the fault, and gives the app the one event that it needs to catch up. */
+/** Clears the fault, then restarts after a crash and emits a foreground event otherwise. */
 export async function recoverFromFault(simulation: Simulation, faultKind: FaultKind) {
   await simulation.runtime.store.waitUntilIdle();
   clearFaults(simulation);

@@ -26,7 +26,7 @@ export function getSavedMinor(deposits: readonly Deposit[], wishId: string): num
   return getSavedTotals(deposits).get(wishId) ?? 0;
 }
 
-/** Returns deposits followed by newDeposits, and carries the totals over to spare that pass. */
+/** Returns deposits followed by newDeposits, and caches its totals from those of deposits. */
 export function concatDeposits(
   deposits: readonly Deposit[],
   newDeposits: readonly Deposit[],

@@ -9,7 +9,7 @@ import {
 } from '@/theme/jarGeometry';
 
 /** expo-widgets draws no paths, so the jar is a stack of rounded rectangles and ellipses. */
-export interface JarShape {
+export interface IosJarShape {
   kind: 'roundedRectangle' | 'ellipse';
   /** The offset of the shape's center from the jar's center. */
   x: number;
@@ -30,7 +30,7 @@ export interface JarShape {
 export interface ShapeJar {
   width: number;
   height: number;
-  shapes: JarShape[];
+  shapes: IosJarShape[];
 }
 
 /** In the coordinates of jarGeometry. */
@@ -41,7 +41,7 @@ interface Bounds {
   height: number;
 }
 
-type Part = Bounds & Partial<Omit<JarShape, 'x' | 'y'>>;
+type Part = Bounds & Partial<Omit<IosJarShape, 'x' | 'y'>>;
 
 export const TRANSPARENT = '#00000000';
 
@@ -96,7 +96,7 @@ function createParts(percent: number, { scheme, colors: { accent } }: Theme): Pa
   ];
 }
 
-function scalePart(part: Part, scale: number): JarShape {
+function scalePart(part: Part, scale: number): IosJarShape {
   return {
     kind: part.kind ?? 'roundedRectangle',
     x: (part.left + (part.width - JAR_WIDTH) / 2) * scale,

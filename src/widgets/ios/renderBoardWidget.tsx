@@ -2,7 +2,7 @@ import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
 import type { WidgetWish } from '../createWidgetContent';
-import type { JarShape, ShapeJar } from './createShapeJar';
+import type { IosJarShape, ShapeJar } from './createShapeJar';
 import type { Font, LayoutProps, WidgetGlobals } from './widgetRuntime';
 
 export function renderBoardWidget(
@@ -21,7 +21,7 @@ export function renderBoardWidget(
   const { wishes, emptyState, hasFreeSlot } = props;
   const rowFrame = ui.frame({ maxHeight: 56 });
 
-  function renderShape(shape: JarShape, index: number): ReactElement {
+  function renderShape(shape: IosJarShape, index: number): ReactElement {
     const { kind, width, height, cornerRadius } = shape;
     const strokeStyle = { lineWidth: shape.strokeWidth };
     return (

@@ -1,7 +1,7 @@
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { JarShape } from './createShapeJar';
+import type { IosJarShape } from './createShapeJar';
 import type { Font, LayoutProps, WidgetGlobals } from './widgetRuntime';
 
 export function renderJarWidget(props: LayoutProps, environment: WidgetEnvironment): ReactElement {
@@ -19,7 +19,7 @@ export function renderJarWidget(props: LayoutProps, environment: WidgetEnvironme
   const { title, url, accessibilityLabel } = wish ?? props.emptyState;
   const caption = wish ? wish.remainingText : props.emptyState.message;
 
-  function renderShape(shape: JarShape, index: number): ReactElement {
+  function renderShape(shape: IosJarShape, index: number): ReactElement {
     const { kind, width, height, cornerRadius } = shape;
     const strokeStyle = { lineWidth: shape.strokeWidth };
     return (

@@ -52,9 +52,9 @@ export function createWatchPayload(snapshot: Snapshot): WatchPayload {
   const localizer = getLocalizer(snapshot);
   const { t } = localizer;
   const { accent, success, surface } = getColors(snapshot.theme, snapshot.accent, 'dark');
-  const pendingWishes = snapshot.wishes.filter((wish) => wish.state === 'want');
-  const listedWishes = pendingWishes.slice(0, MAX_WATCH_WISH_COUNT);
-  const omittedCount = pendingWishes.length - listedWishes.length;
+  const eligibleWishes = snapshot.wishes.filter((wish) => wish.state === 'want');
+  const listedWishes = eligibleWishes.slice(0, MAX_WATCH_WISH_COUNT);
+  const omittedCount = eligibleWishes.length - listedWishes.length;
   return {
     title: t('tabs.wishes'),
     emptyTitle: t('widgets.emptyTitle'),

@@ -96,7 +96,7 @@ describe('a total row', () => {
 });
 
 describe('quotation marks', () => {
-  it('loses only the row with an unclosed quote', () => {
+  it('skips only the row with an unclosed quote', () => {
     expect(parseValidFile('title,target\n"Tent,10\nStove,20\n"Pan, large",5')).toMatchObject({
       wishes: [{ title: 'Stove' }, { title: 'Pan, large' }],
       rowErrors: [{ rowNumber: 2, errorCode: 'unclosedQuote' }],

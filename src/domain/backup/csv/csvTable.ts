@@ -89,13 +89,13 @@ function isTotalRow(columns: ColumnMap, row: CsvRow): boolean {
 
 /** Only rows without an amount, such as a footnote, may follow the total. */
 function findTotalRow(columns: ColumnMap, rows: readonly CsvRow[]): CsvRow | null {
-  const closingRow = findLast(
+  const candidateRow = findLast(
     rows,
     (row) =>
       isTotalRow(columns, row) ||
       AMOUNT_COLUMNS.some((column) => getCellText(columns, row, column)),
   );
-  return closingRow && isTotalRow(columns, closingRow) ? closingRow : null;
+  return candidateRow && isTotalRow(columns, candidateRow) ? candidateRow : null;
 }
 
 /** Priorities given as numbers or stars are not imported: their scale and direction are unknown. */

@@ -45,7 +45,7 @@ export function findShiftedRows(table: CsvTable): Set<CsvRow> {
     AMOUNT_COLUMNS.flatMap((column) => findSplitAmount(table, row, column) ?? []);
 
   // A spreadsheet writes rows of equal length, and would have quoted the amount.
-  const isTypedByHand = rows.some((row) => row.cells.length !== columnCount);
+  const hasUnequalRowLengths = rows.some((row) => row.cells.length !== columnCount);
   const hasUnquotedAmounts = rows.some(
     (row) => hasExtraValue(row) && listSplitAmounts(row).some((item) => item.precedesNumber),
   );
@@ -54,7 +54,7 @@ export function findShiftedRows(table: CsvTable): Set<CsvRow> {
   function isSingleAmount(row: CsvRow, { text, nextColumnType }: SplitAmount): boolean {
     if (hasUnquotedAmounts || row.cells.length > columnCount) return true;
     if (nextColumnType === 'other') return false;
-    if (nextColumnType === 'text' && isTypedByHand) return true;
+    if (nextColumnType === 'text' && hasUnequalRowLengths) return true;
     return SINGLE_AMOUNT_PATTERNS.some((pattern) => pattern.test(text));
   }
 

@@ -16,7 +16,7 @@ const STRAY_QUOTE_MARKER = '\udfff';
 const BLANK_CELL_PATTERN = /^[-–—=_`]*$/;
 
 /**
- * papaparse lets a malformed quoted cell swallow the rows after it, and ignores a quote that follows
+ * papaparse lets a malformed quoted cell consume the rows after it, and ignores a quote that follows
  * a space. This replaces each opening quote without a proper end by STRAY_QUOTE_MARKER, and removes
  * the spaces around the other quoted cells.
  */

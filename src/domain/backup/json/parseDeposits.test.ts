@@ -53,14 +53,14 @@ describe('the saved total of a wish in a JSON backup', () => {
     expect(parseAmounts([-200, 300]).rowErrors).toEqual([]);
   });
 
-  it('loses only the withdrawal that makes it negative', () => {
+  it('excludes only the withdrawal that makes it negative', () => {
     expect(parseAmounts([300, -400, -100])).toMatchObject({
       deposits: [{ amountMinor: 300 }, { amountMinor: -100 }],
       rowErrors: [{ rowNumber: 2, errorCode: 'savedBelowZero' }],
     });
   });
 
-  it('loses only the deposit that takes it above the limit', () => {
+  it('excludes only the deposit that takes it above the limit', () => {
     expect(parseAmounts([MAX_AMOUNT_MINOR, 5, 1, -5]).rowErrors).toMatchObject([
       { rowNumber: 3, errorCode: 'amountLimit' },
     ]);

@@ -106,7 +106,7 @@ describe('a wish in a JSON backup', () => {
     ]);
   });
 
-  it('loses its images, its notificationId and unknown fields', () => {
+  it('is parsed without its images, its notificationId and unknown fields', () => {
     const { wishes } = parseWish({ images: ['../a.jpg'], notificationId: 7, color: 'red' });
 
     expect(wishes).toStrictEqual([buildWish()]);
@@ -118,7 +118,7 @@ describe('a wish in a JSON backup', () => {
     ]);
   });
 
-  it('loses a reminderRepeat without a reminderAt', () => {
+  it('has no reminderRepeat when reminderAt is null', () => {
     const reminderRepeat = { interval: 'weekly', localStart: '2027-01-31T09:00' };
 
     expect(parseWish({ reminderRepeat }).wishes).toStrictEqual([buildWish()]);

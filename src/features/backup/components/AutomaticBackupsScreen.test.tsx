@@ -40,7 +40,7 @@ describe('automatic backups', () => {
     expect(screen.queryByText('Restore a backup')).toBeNull();
   });
 
-  it('lists the backups on a second try after a failure', async () => {
+  it('lists the backups on a retry after a failure', async () => {
     const services = await createServicesWithBackup();
     services.documentFiles.failures.failAlways('listFiles');
     await renderApp({ services, url: '/backups' });

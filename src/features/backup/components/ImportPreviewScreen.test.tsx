@@ -29,11 +29,15 @@ async function openPreview(content: string | Uint8Array) {
 }
 
 describe('the import preview', () => {
-  it('counts the records and what a merge skips', async () => {
+  it('counts the records', async () => {
     await openPreview(CSV_TEXT);
 
     expect(screen.getByTestId('import-count-wishes')).toHaveTextContent('2Wishes');
     expect(screen.getByTestId('import-count-deposits')).toHaveTextContent('1Deposit');
+  });
+
+  it('counts the wishes that a merge adds and skips', async () => {
+    await openPreview(CSV_TEXT);
     expect(screen.getByText('Adds 1 wish. Skips 1 you already have.')).toBeOnTheScreen();
   });
 
@@ -44,10 +48,14 @@ describe('the import preview', () => {
     expect(screen.getByText("“CHF” isn't a supported currency.")).toBeOnTheScreen();
   });
 
-  it('shows three of thousands of row errors, and the others in a sheet', async () => {
+  it('shows three of thousands of row errors', async () => {
     await openPreview(CSV_TEXT + '\n,1,USD,0'.repeat(3000));
     expect(screen.getByText('3,000 rows will be skipped')).toBeOnTheScreen();
     expect(screen.getAllByText('The title is missing.')).toHaveLength(3);
+  });
+
+  it('shows the other row errors in a sheet', async () => {
+    await openPreview(CSV_TEXT + '\n,1,USD,0'.repeat(3000));
 
     await pressControl(/^Show all/);
     expect(screen.getByText('Row 10')).toBeOnTheScreen();
@@ -87,7 +95,7 @@ describe('the import preview', () => {
       'This backup needs a newer Brimful',
       /Update the app/,
     ],
-  ])('refuses %s with "%s" and its cause', async (content, title, cause) => {
+  ])('rejects %s with "%s" and its cause', async (content, title, cause) => {
     await openPreview(content);
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
@@ -102,6 +110,14 @@ describe('the import preview', () => {
 
     await pressControl('Cancel');
     expect(getPathname()).toBe('/settings');
+  });
+
+  it('deletes the temporary copy of each picked file on Cancel', async () => {
+    const { services } = await openPreview('Dear diary');
+    services.sharing.fileToPick = { name: 'second.csv', content: CSV_TEXT };
+    await pressControl('Choose another file');
+    await screen.findByText('second.csv');
+    await pressControl('Cancel');
     expect(services.sharing.temporaryCopyCount).toBe(0);
   });
 
@@ -141,21 +157,34 @@ describe('importing', () => {
     expect(services.sharing.temporaryCopyCount).toBe(0);
   });
 
-  it('counts what Replace all removes, and changes nothing when that is declined', async () => {
-    const { services, getData } = await openPreview(CSV_TEXT);
+  it('counts what Replace all removes in its confirmation', async () => {
+    const { services } = await openPreview(CSV_TEXT);
     services.dialogs.shouldConfirm = false;
     await selectOption(/^Replace all/);
     await pressControl('Import 2 wishes');
 
     expect(services.dialogs.requests[0].message).toContain('2 wishes, 1 deposit and 3 photos');
+  });
+
+  it('changes nothing when Replace all is declined', async () => {
+    const { services, getData } = await openPreview(CSV_TEXT);
+    services.dialogs.shouldConfirm = false;
+    await selectOption(/^Replace all/);
+    await pressControl('Import 2 wishes');
     expect(getData()).toBe(PHOTO_DATA);
   });
 
-  it('shows a failure and can then try again', async () => {
-    const { services, getData } = await openPreview(CSV_TEXT);
+  it('shows a failed save', async () => {
+    const { services } = await openPreview(CSV_TEXT);
     services.repository.failures.failOnce('saveData');
     await pressControl('Import 1 wish');
     expect(screen.getByRole('alert')).toHaveTextContent(/nothing was changed/);
+  });
+
+  it('succeeds on a retry after a failed save', async () => {
+    const { services, getData } = await openPreview(CSV_TEXT);
+    services.repository.failures.failOnce('saveData');
+    await pressControl('Import 1 wish');
 
     await pressControl('Import 1 wish');
     expect(getData().wishes).toHaveLength(3);

@@ -14,7 +14,7 @@ import { exportAutomaticBackup } from '../services/exportFiles';
 import type { ImportSource } from '../services/importSource';
 import type { ImportContent } from '../services/readImport';
 
-/** The only way to rescue an automatic backup from a device whose storage rejects writes. */
+/** The only way to recover an automatic backup from a device whose storage rejects writes. */
 function ExportBackupRow({ backup }: { backup: AutomaticBackup }): ReactElement {
   const services = useServices();
   const { t } = useLocalizer();

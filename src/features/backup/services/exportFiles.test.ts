@@ -117,7 +117,7 @@ describe('exportData as a ZIP', () => {
     expect(services.cacheFiles.listPaths()).toEqual([]);
   });
 
-  it('refuses to write more entries than an import accepts', async () => {
+  it('rejects data with more entries than an import accepts', async () => {
     const images = Array(MAX_ARCHIVE_ENTRY_COUNT).fill('images/front.jpg');
     const data = buildData({ wishes: [buildWish({ images })] });
 

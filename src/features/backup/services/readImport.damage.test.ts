@@ -9,7 +9,7 @@ import {
   exportZip,
   exportWithDeclaredSize,
   rezipWithPhotoIndex,
-  expectRefusal,
+  expectReadError,
 } from '@test/backup/zipFixtures';
 
 import {
@@ -20,10 +20,10 @@ import {
 import { END_RECORD } from './archive/zipRecords';
 
 describe('readImport of a damaged ZIP', () => {
-  it('refuses the file truncated at any length', async () => {
+  it('rejects the file truncated at any length', async () => {
     const zip = await exportZip();
     for (let length = 4; length < zip.length; length += 1) {
-      await expectRefusal(zip.subarray(0, length), 'damagedArchive');
+      await expectReadError(zip.subarray(0, length), 'damagedArchive');
     }
   });
 
@@ -44,8 +44,8 @@ describe('readImport of a damaged ZIP', () => {
     ]);
   });
 
-  it('refuses a ZIP without the photo index', async () => {
-    await expectRefusal(
+  it('rejects a ZIP without the photo index', async () => {
+    await expectReadError(
       await rezipEntries((entries) => omit(entries, 'photos.json')),
       'damagedArchive',
     );
@@ -58,11 +58,11 @@ describe('readImport of a damaged ZIP', () => {
       [{ wishId: 'bike', entryNames: Array(10).fill('photos/2-1.jpg') }],
     ],
     ['lists a wish twice', Array(2).fill({ wishId: 'bike', entryNames: ['photos/2-1.jpg'] })],
-  ])('refuses a photo index that %s', async (_description, photoIndex) => {
-    await expectRefusal(await rezipWithPhotoIndex(photoIndex), 'damagedArchive');
+  ])('rejects a photo index that %s', async (_description, photoIndex) => {
+    await expectReadError(await rezipWithPhotoIndex(photoIndex), 'damagedArchive');
   });
 
-  it('never changes or loses a record or a photo in silence when any byte changes', async () => {
+  it('returns intact content or reports an error, whichever byte changes', async () => {
     const zip = await exportZip();
     const { parsed } = await readValidContent(zip);
     const property = fc.asyncProperty(
@@ -86,28 +86,28 @@ describe('readImport of a damaged ZIP', () => {
 });
 
 describe('the limits of a ZIP', () => {
-  it('refuses too many entries', async () => {
+  it('rejects too many entries', async () => {
     const zip = await exportZip();
     zip
       .subarray(-END_RECORD.length)
       .writeUInt16LE(MAX_ARCHIVE_ENTRY_COUNT + 1, END_RECORD.offsets.entryCount);
 
-    await expectRefusal(zip, 'archiveTooLarge');
+    await expectReadError(zip, 'archiveTooLarge');
   });
 
-  it('refuses a JSON backup that declares too large an inflated size', async () => {
-    await expectRefusal(
+  it('rejects a JSON backup that declares too large an inflated size', async () => {
+    await expectReadError(
       await exportWithDeclaredSize('backup.json', MAX_IMPORT_BYTE_COUNT + 1),
       'archiveTooLarge',
     );
   });
 
-  it('refuses a JSON backup that inflates past its declared size', async () => {
-    await expectRefusal(await exportWithDeclaredSize('backup.json', 100), 'damagedArchive');
+  it('rejects a JSON backup that inflates past its declared size', async () => {
+    await expectReadError(await exportWithDeclaredSize('backup.json', 100), 'damagedArchive');
   });
 
-  it('refuses photos whose inflated sizes sum to more than the limit', async () => {
-    await expectRefusal(
+  it('rejects photos whose inflated sizes sum to more than the limit', async () => {
+    await expectReadError(
       await exportWithDeclaredSize('photos/2-1.jpg', MAX_ARCHIVE_BYTE_COUNT),
       'archiveTooLarge',
     );

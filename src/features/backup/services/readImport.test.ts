@@ -18,7 +18,7 @@ import {
   exportZip,
   findCentralHeader,
   rezipWithPhotoIndex,
-  expectRefusal,
+  expectReadError,
 } from '@test/backup/zipFixtures';
 import { createReadableFile, toBytes } from '@test/fakes/createFakeFileStore';
 
@@ -35,8 +35,8 @@ describe('readImport', () => {
     });
   });
 
-  it.each(['', 'PK', 'Dear diary'])('refuses the text "%s"', (text) =>
-    expectRefusal(text, 'invalidFile'),
+  it.each(['', 'PK', 'Dear diary'])('rejects the text "%s"', (text) =>
+    expectReadError(text, 'invalidFile'),
   );
 
   it.each([
@@ -100,22 +100,22 @@ describe('readImport of an intact ZIP', () => {
   it('reports a newer version of the JSON backup', async () => {
     const backupBytes = toBytes('{"format":"wishlist-backup","version":2}');
 
-    await expectRefusal(
+    await expectReadError(
       await rezipEntries((entries) => ({ ...entries, 'backup.json': backupBytes })),
       'newerVersion',
     );
   });
 
-  it('refuses a workbook', () =>
-    expectRefusal(zipSync({ 'xl/workbook.xml': toBytes('<workbook/>') }), 'unrelatedArchive'));
+  it('rejects a workbook', () =>
+    expectReadError(zipSync({ 'xl/workbook.xml': toBytes('<workbook/>') }), 'unrelatedArchive'));
 
   it.each([
     ['is encrypted', CENTRAL_HEADER.offsets.flags, 1],
     ['uses LZMA', CENTRAL_HEADER.offsets.compressionMethod, 14],
-  ])('refuses a JSON backup that %s', async (_description, fieldOffset, value) => {
+  ])('rejects a JSON backup that %s', async (_description, fieldOffset, value) => {
     const zip = await exportZip();
     findCentralHeader(zip, 'backup.json').writeUInt16LE(value, fieldOffset);
 
-    await expectRefusal(zip, 'unsupportedArchive');
+    await expectReadError(zip, 'unsupportedArchive');
   });
 });

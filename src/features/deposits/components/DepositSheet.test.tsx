@@ -106,7 +106,7 @@ describe('adding a deposit', () => {
   it.each([
     ['899.99', 'save'],
     ['900', 'targetReached'],
-  ])('answers a deposit of %s with the haptic event %s', async (text, expectedEvent) => {
+  ])('plays, for a deposit of %s, the haptic event %s', async (text, expectedEvent) => {
     const { services } = await openNewDeposit();
     await enterText('Amount', text);
     await pressControl('Save');

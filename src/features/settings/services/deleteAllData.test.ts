@@ -51,10 +51,15 @@ describe('deleteAllData', () => {
     expect(services.documentFiles.listPaths()).toEqual([SNAPSHOT_PATH]);
   });
 
-  it('empties the cache of the app and of its libraries', async () => {
+  it('empties the cache of the app', async () => {
     const { services } = await startAndDelete();
 
     expect(services.cacheFiles.listPaths()).toEqual([]);
+  });
+
+  it('clears the caches of the libraries', async () => {
+    const { services } = await startAndDelete();
+
     expect(services.system.cacheClearCount).toBe(1);
   });
 
