@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Finishes pending saves, their listeners and short animations. Toasts stay visible. */
 export async function advanceTimers() {
@@ -17,6 +18,11 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export function selectOption(name: string | RegExp) {
   return pressControl(name, 'radio');
+}
+
+/** Touchable gives a tab the button role on iOS. */
+export function selectTab(name: string) {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function enterText(label: string, text: string) {

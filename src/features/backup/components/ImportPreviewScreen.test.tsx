@@ -14,6 +14,7 @@ import {
   listCardTitles,
   pressControl,
   selectOption,
+  selectTab,
 } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
@@ -142,7 +143,7 @@ describe('importing', () => {
     const { services } = await renderApp({ data: PHOTO_DATA });
     services.sharing.fileToPick = { name: 'wishlist.csv', content: CSV_TEXT };
     await enterText('Search wishes', 'bike');
-    await pressControl('Settings', 'tab');
+    await selectTab('Settings');
     await pressControl('Import JSON, CSV or ZIP');
     await advanceTimers();
     await pressControl('Import 1 wish');

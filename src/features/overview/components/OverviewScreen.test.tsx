@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { AppData } from '@/domain/model';
 import { buildData, buildDeposit, buildWish } from '@test/builders';
-import { pressControl } from '@test/interactions';
+import { selectTab } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
 function openOverview(data: Partial<AppData>) {
@@ -36,7 +36,7 @@ describe('Overview', () => {
     await openOverview({
       wishes: [buildWish(), buildWish({ id: 'wish-2', currency: 'JPY', state: 'owned' })],
     });
-    await pressControl('JPY', 'tab');
+    await selectTab('JPY');
 
     expect(screen.getByLabelText('Owned: 1')).toBeOnTheScreen();
   });
