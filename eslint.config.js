@@ -15,7 +15,7 @@ const LAYER_DEPENDENCIES = {
   widgets: ['domain', 'theme', 'i18n', 'device/interfaces'],
   device: ['domain', 'theme', 'i18n', 'storage', 'widgets'],
   features: ['domain', 'theme', 'i18n', 'store', 'components', 'device/interfaces'],
-  app: ['features', 'device/getLaunchUrl.ts'],
+  app: ['features', 'device/takeLaunchUrl.ts'],
 };
 
 const LAYER_ZONES = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]) => ({

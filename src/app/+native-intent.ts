@@ -1,9 +1,9 @@
-import { getLaunchUrl } from '@/device/getLaunchUrl';
+import { takeLaunchUrl } from '@/device/takeLaunchUrl';
+import { resolveSystemUrl } from '@/features/navigation/resolveSystemUrl';
 
 /** Expo Router calls this for each URL that the system delivers. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string {
+  const launchUrl = takeLaunchUrl();
   // On Android the router stops waiting for the initial URL after 150 ms.
-  const url = initial ? (getLaunchUrl() ?? path) : path;
-  // shareId gives each share its own editor, also while the previous one is open.
-  return url.startsWith('app://expo-sharing') ? `/expo-sharing?shareId=${Date.now()}` : url;
+  return resolveSystemUrl(initial ? (launchUrl ?? path) : path, initial);
 }

@@ -45,7 +45,12 @@ export function RootNavigator(): ReactElement {
             dangerouslySingular={(_name, params) => String(params.shareId)}
           />
           <Stack.Screen name="wish/[id]/edit" options={editorOptions} />
-          <Stack.Screen name="wish/[id]/deposit" options={SHEET_OPTIONS} />
+          {/* A second widget tap reuses the open sheet instead of stacking another on it. */}
+          <Stack.Screen
+            name="wish/[id]/deposit"
+            options={SHEET_OPTIONS}
+            dangerouslySingular={(name) => name}
+          />
           <Stack.Screen name="wish/[id]/edit-deposit" options={SHEET_OPTIONS} />
           <Stack.Screen name="wish/[id]/transfer" options={SHEET_OPTIONS} />
         </Stack>
