@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { serializeCsv } from '@/domain/backup/serializeCsv';
 import { buildData, buildWish } from '@test/builders';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import {
@@ -103,6 +104,38 @@ describe('editing a wish whose reminder started in the past', () => {
     expect([...services.notifications.scheduled.values()]).toMatchObject([
       { date: new Date(2027, 0, 16, 9) },
     ]);
+  });
+});
+
+describe('before the first permission prompt', () => {
+  const data = buildData({ wishes: [buildWish({ reminderAt: FUTURE_TIME.toISOString() })] });
+
+  function createUnpromptedServices() {
+    const services = createFakeServices();
+    services.notifications.permission = 'undetermined';
+    return services;
+  }
+
+  it('schedules the reminders of an import', async () => {
+    const services = createUnpromptedServices();
+    services.sharing.fileToPick = { name: 'wishes.csv', content: serializeCsv(data) };
+    await renderApp({ services, url: '/settings' });
+    await pressControl(/^Import/);
+    await advanceTimers();
+    await pressControl('Import 1 wish');
+
+    expect([...services.notifications.scheduled.values()]).toMatchObject([{ date: FUTURE_TIME }]);
+  });
+
+  it('prompts from the banner', async () => {
+    const { services } = await renderApp({
+      data,
+      services: createUnpromptedServices(),
+      url: '/wish/wish-1',
+    });
+    await pressControl('Allow notifications');
+
+    expect(services.notifications.promptCount).toBe(1);
   });
 });
 

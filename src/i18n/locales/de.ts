@@ -203,6 +203,7 @@ export const de: Catalog = {
     },
     denied:
       'Benachrichtigungen sind aus. Deine Erinnerung ist gespeichert, erscheint aber erst, wenn du Benachrichtigungen erlaubst.',
+    allow: 'Benachrichtigungen erlauben',
     exactAlarmTitle: 'Wecker und Erinnerungen',
     exactAlarmMessage: 'Erlaube dies in den Einstellungen, damit Erinnerungen pünktlich ankommen.',
   },

@@ -178,6 +178,7 @@ export const en = {
     },
     denied:
       "Notifications are off. Your reminder is saved, but it won't appear until you allow them.",
+    allow: 'Allow notifications',
     exactAlarmTitle: 'Alarms & reminders',
     exactAlarmMessage: 'Allow this in settings so that reminders arrive on time.',
   },

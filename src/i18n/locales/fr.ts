@@ -204,6 +204,7 @@ export const fr: Catalog = {
     },
     denied:
       'Les notifications sont désactivées. Votre rappel est enregistré, mais ne s’affichera que si vous les autorisez.',
+    allow: 'Autoriser les notifications',
     exactAlarmTitle: 'Alarmes et rappels',
     exactAlarmMessage:
       'Activez cette autorisation dans les paramètres pour recevoir vos rappels à l’heure.',

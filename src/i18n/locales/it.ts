@@ -202,6 +202,7 @@ export const it: Catalog = {
     },
     denied:
       'Le notifiche sono disattivate. Il promemoria è salvato, ma non comparirà finché non le consenti.',
+    allow: 'Consenti le notifiche',
     exactAlarmTitle: 'Sveglie e promemoria',
     exactAlarmMessage:
       'Concedi questa autorizzazione nelle impostazioni per ricevere i promemoria in orario.',

@@ -189,6 +189,7 @@ export const ja: Catalog = {
       blocked: 'リマインダー設定済み（通知はオフ）',
     },
     denied: '通知がオフです。リマインダーは保存されますが、通知を許可するまで表示されません。',
+    allow: '通知を許可',
     exactAlarmTitle: 'アラームとリマインダー',
     exactAlarmMessage: '時間どおりに通知を受け取るには、設定で許可してください。',
   },

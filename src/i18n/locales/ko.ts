@@ -188,6 +188,7 @@ export const ko: Catalog = {
       blocked: '알림 설정됨, 알림 권한 꺼짐',
     },
     denied: '알림 권한이 꺼져 있어요. 알림은 저장되지만 권한을 허용해야 표시돼요.',
+    allow: '알림 허용',
     exactAlarmTitle: '알람 및 리마인더',
     exactAlarmMessage: '알림을 제시간에 받으려면 설정에서 허용해 주세요.',
   },

@@ -188,6 +188,7 @@ export const zhHans: Catalog = {
       blocked: '已设提醒，但通知已关闭',
     },
     denied: '通知已关闭。提醒会保存，但允许通知后才会显示。',
+    allow: '允许通知',
     exactAlarmTitle: '闹钟和提醒',
     exactAlarmMessage: '请在设置中允许此权限，让提醒准时送达。',
   },

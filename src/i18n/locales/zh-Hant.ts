@@ -188,6 +188,7 @@ export const zhHant: Catalog = {
       blocked: '已設定提醒，但通知已關閉',
     },
     denied: '通知已關閉。提醒會儲存，但允許通知後才會顯示。',
+    allow: '允許通知',
     exactAlarmTitle: '鬧鐘與提醒',
     exactAlarmMessage: '請在設定中允許此權限，讓提醒準時送達。',
   },

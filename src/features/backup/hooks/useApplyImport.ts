@@ -81,6 +81,10 @@ export function useApplyImport(content: ImportContent): ImportTask {
       if (result.isSaved) {
         reportSuccess(importedWishCount);
         if (!signal.aborted) router.dismissTo('/');
+        const hasReminders = store.state
+          .getState()
+          .data.wishes.some((wish) => wish.notificationId !== null);
+        if (hasReminders) await runtime.reminders.requestPermission();
       } else if (signal.aborted) {
         showToast({ message: t('backup.import.cancelled') });
       } else {
