@@ -1,9 +1,10 @@
+import { COLOR_SCHEMES } from '@/theme/palettes';
+
 import { ALL_SCENARIOS } from './scenarios/allScenarios';
 import { runScenario, waitForPaint } from './scenarios/Scenario';
 import { test } from './support/test';
 
 const LANGUAGES = ['en', 'de', 'ja'] as const;
-const COLOR_SCHEMES = ['light', 'dark'] as const;
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 693 },

@@ -2,6 +2,7 @@ import './WidgetPreviewPage.css';
 
 import type { FileStore } from '@/device/interfaces/FileStore';
 import type { Snapshot } from '@/domain/snapshot/Snapshot';
+import { COLOR_SCHEMES } from '@/theme/palettes';
 import { SCENES } from '@/theme/scenes';
 import { renderAndroidWidget } from '@/widgets/android/renderAndroidWidget';
 import { createIosProps } from '@/widgets/ios/createIosProps';
@@ -36,8 +37,6 @@ const PHONES = {
 };
 
 type PhoneName = keyof typeof PHONES;
-
-const SCHEMES = ['light', 'dark'] as const;
 
 const IOS_ENVIRONMENTS = {
   light: { colorScheme: 'light' },
@@ -85,7 +84,7 @@ interface WidgetRowsProps {
 function WidgetRows({ snapshot, documentFiles, phoneName }: WidgetRowsProps): ReactElement {
   const thumbnailUris = useThumbnailUris(snapshot, documentFiles);
   const sceneUris = new Map(
-    SCHEMES.map((scheme) => [scheme, Asset.fromModule(SCENES[snapshot.theme][scheme]).uri]),
+    COLOR_SCHEMES.map((scheme) => [scheme, Asset.fromModule(SCENES[snapshot.theme][scheme]).uri]),
   );
   return (
     <>
@@ -105,7 +104,7 @@ function WidgetRows({ snapshot, documentFiles, phoneName }: WidgetRowsProps): Re
           )}
         />
       ))}
-      {SCHEMES.map((scheme) => (
+      {COLOR_SCHEMES.map((scheme) => (
         <WidgetRow
           key={scheme}
           platform="Android"

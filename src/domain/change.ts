@@ -19,6 +19,9 @@ export type RuleCode =
   | 'duplicateCategoryName'
   | 'recordNotFound';
 
+/** Why a change was not saved. */
+export type CommitErrorCode = RuleCode | 'saveFailed';
+
 /** A change that the stored data does not allow. The UI translates ruleCode. */
 export class RuleViolationError extends Error {
   readonly ruleCode: RuleCode;

@@ -36,7 +36,7 @@ describe('getCurrencyAffixes', () => {
   });
 });
 
-// One formatter serves every time zone, as it does when the device travels.
+// One formatter serves every time zone, as it does when the device's zone changes.
 const britishFormatter = createFormatter('en-GB');
 
 describeInTimeZones('formatDate', () => {

@@ -1,4 +1,4 @@
-import type { RuleCode } from '@/domain/change';
+import type { CommitErrorCode } from '@/domain/change';
 import { MAX_AMOUNT_MINOR, MAX_DEPOSIT_COUNT, MAX_WISH_COUNT } from '@/domain/limits';
 import type { CurrencyCode } from '@/domain/money/currency';
 import type { AmountErrorCode } from '@/domain/money/parseAmount';
@@ -8,7 +8,7 @@ import type { Localizer } from './localizer';
 /** Returns the user's message for errorCode. The amount limit is shown in currency. */
 export function formatError(
   { t, formatMoney, formatCount }: Localizer,
-  errorCode: RuleCode | AmountErrorCode | 'saveFailed',
+  errorCode: CommitErrorCode | AmountErrorCode,
   currency: CurrencyCode,
 ): string {
   switch (errorCode) {

@@ -1,4 +1,5 @@
 import { type CurrencyCode, isCurrencyCode } from '@/domain/money/currency';
+import type { DecimalSeparator } from '@/domain/money/parseAmount';
 import { type Language, LANGUAGES, type Settings } from '@/domain/settings';
 
 /** The fields of an expo-localization Locale that the app reads. */
@@ -43,7 +44,7 @@ export function resolveLocale(
 }
 
 /** Returns the separator on the decimal pad, which follows the device and not the app language. */
-export function getDecimalSeparator(deviceLocales: DeviceLocale[]): '.' | ',' {
+export function getDecimalSeparator(deviceLocales: DeviceLocale[]): DecimalSeparator {
   return deviceLocales[0]?.decimalSeparator === ',' ? ',' : '.';
 }
 

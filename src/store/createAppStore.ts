@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Change, type RuleCode, RuleViolationError } from '@/domain/change';
+import { type Change, type CommitErrorCode, RuleViolationError } from '@/domain/change';
 import { type AppData, createEmptyData } from '@/domain/model';
 import type { CurrencyCode } from '@/domain/money/currency';
 import type { LoadErrorCode, Repository } from '@/storage/Repository';
@@ -17,8 +17,7 @@ export interface AppState {
   loadErrorCode: LoadErrorCode | null;
 }
 
-export type CommitResult =
-  { isSaved: true } | { isSaved: false; errorCode: RuleCode | 'saveFailed' };
+export type CommitResult = { isSaved: true } | { isSaved: false; errorCode: CommitErrorCode };
 
 export interface SaveEvent {
   data: AppData;

@@ -1,6 +1,7 @@
 import { ACCENT_NAMES, THEME_NAMES } from '@/domain/settings';
 
 import { type Colors, getColors } from './colors';
+import { COLOR_SCHEMES } from './palettes';
 
 function calculateLuminance(color: string) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -28,9 +29,7 @@ const COLOR_PAIRS = [
 ] as [keyof Colors, keyof Colors][];
 
 const COMBINATIONS = THEME_NAMES.flatMap((theme) =>
-  ACCENT_NAMES.flatMap((accent) =>
-    (['light', 'dark'] as const).map((scheme) => ({ theme, accent, scheme })),
-  ),
+  ACCENT_NAMES.flatMap((accent) => COLOR_SCHEMES.map((scheme) => ({ theme, accent, scheme }))),
 );
 
 describe('getColors', () => {

@@ -13,6 +13,7 @@ export const RADII = { tile: 10, control: 14, button: 16, card: 20, sheet: 28, p
 
 export const TOUCH_TARGET_SIZE = 44;
 export const BUTTON_HEIGHT = 52;
+export const ROW_HEIGHT = 54;
 
 export const DURATIONS_MS = { quick: 180, sheet: 260, fill: 700 } as const;
 

@@ -1,6 +1,8 @@
 import type { AccentName, ThemeName } from '@/domain/settings';
 
-export type ColorScheme = 'light' | 'dark';
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
+
+export type ColorScheme = (typeof COLOR_SCHEMES)[number];
 
 export interface SurfaceColors {
   background: string;

@@ -1,6 +1,6 @@
 import { calculateProgress } from '@/domain/money/progress';
 import type { SnapshotWish } from '@/domain/snapshot/Snapshot';
-import { formatRemaining } from '@/i18n/formatProgress';
+import { formatRemaining } from '@/i18n/formatRemaining';
 import type { Localizer } from '@/i18n/localizer';
 
 /** One wish, formatted for the widgets and the watch. No field is null. */

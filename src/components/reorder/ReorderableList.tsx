@@ -6,7 +6,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { StatusBarCover, useScrollOffset } from '@/components/ui/StatusBarCover';
+import { StatusBarCover } from '@/components/ui/StatusBarCover';
+import { useScrollOffset } from '@/components/ui/useScrollOffset';
 import type { Move } from '@/domain/ordering';
 
 import { createMove, type GetGroup, type ReorderableItem } from './dragGeometry';

@@ -43,9 +43,13 @@ function toLayoutY<Item>(list: FlashListRef<Item>, viewportY: number): number {
   return viewportY + list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
 }
 
+function findListIndex<Item>(list: FlashListRef<Item>, layoutY: number, range: IndexRange): number {
+  return findRowIndex(layoutY, range, (index) => list.getLayout(index)?.y ?? Infinity);
+}
+
 function findTargetIndex<Item>(list: FlashListRef<Item>, drag: Drag, pointerY: number): number {
   const centerY = toLayoutY(list, pointerY) - drag.grabOffset + drag.rowHeight / 2;
-  return findRowIndex(centerY, drag.range, (index) => list.getLayout(index)?.y ?? Infinity);
+  return findListIndex(list, centerY, drag.range);
 }
 
 /** Tracks which row is lifted and where it would land, and scrolls the list near its edges. */
@@ -87,11 +91,10 @@ export function useRowDrag<Item>({
     const list = listRef.current;
     if (!list) return;
     const layoutY = toLayoutY(list, startY);
-    const sourceIndex = findRowIndex(
-      layoutY,
-      { firstIndex: 0, lastIndex: items.length - 1 },
-      (index) => list.getLayout(index)?.y ?? Infinity,
-    );
+    const sourceIndex = findListIndex(list, layoutY, {
+      firstIndex: 0,
+      lastIndex: items.length - 1,
+    });
     const item = items[sourceIndex];
     const layout = list.getLayout(sourceIndex);
     if (item === undefined || !layout || getGroup(item) === null) return;

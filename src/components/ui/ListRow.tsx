@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { ROW_HEIGHT, SPACING } from '@/theme/metrics';
 
 import { Icon } from './Icon';
-import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { TintedIcon } from './TintedIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'onPress' | 'style'> {
@@ -37,7 +37,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && <TintedIcon icon={icon} tone={tone} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <View style={styles.titleLine}>
@@ -75,7 +75,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 54,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

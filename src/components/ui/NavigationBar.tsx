@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: '23%', maxWidth: '40%', alignItems: 'flex-start' },
   trailing: { alignItems: 'flex-end' },
-  // Centers the title, and gives way long before the title wraps.
+  // Centers the title, and shrinks to 0 before the title wraps.
   spacer: { flexBasis: '23%', flexShrink: 100_000 },
   title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
 });

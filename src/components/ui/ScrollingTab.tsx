@@ -5,7 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/metrics';
 
 import { Screen } from './Screen';
-import { StatusBarCover, useScrollOffset } from './StatusBarCover';
+import { StatusBarCover } from './StatusBarCover';
+import { useScrollOffset } from './useScrollOffset';
 
 interface ScrollingTabProps {
   /** Spans the full width and starts under the status bar. */

@@ -1,29 +1,11 @@
 import type { ReactElement } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet } from 'react-native';
-import Animated, {
-  interpolate,
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme/ThemeContext';
 
 const FADE_DISTANCE = 24;
-
-interface ScrollOffset {
-  scrollOffset: SharedValue<number>;
-  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
-}
-
-export function useScrollOffset(): ScrollOffset {
-  const scrollOffset = useSharedValue(0);
-  return {
-    scrollOffset,
-    handleScroll: (event) => scrollOffset.set(event.nativeEvent.contentOffset.y),
-  };
-}
 
 interface StatusBarCoverProps {
   scrollOffset: SharedValue<number>;

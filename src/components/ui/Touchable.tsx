@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -17,7 +18,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role={role}
+      // VoiceOver has no trait for a tab, and would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [
         styles.target,
         style,

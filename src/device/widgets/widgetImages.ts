@@ -4,7 +4,7 @@ import { type ImageManipulatorContext, type ImageRef, SaveFormat } from 'expo-im
 
 import type { ThemeName } from '@/domain/settings';
 import type { Snapshot } from '@/domain/snapshot/Snapshot';
-import type { ColorScheme } from '@/theme/palettes';
+import { COLOR_SCHEMES, type ColorScheme } from '@/theme/palettes';
 import { SCENES } from '@/theme/scenes';
 import { listWidgetPhotoPaths } from '@/widgets/selectWidgetWishes';
 
@@ -35,7 +35,7 @@ export function listThumbnails(snapshot: Snapshot, documentFiles: FileStore): Wi
 
 /** For the iOS extension, which cannot read the assets of the app's bundle. */
 export function listScenes(theme: ThemeName): WidgetImage<ColorScheme>[] {
-  return (['light', 'dark'] as const).map((scheme) => {
+  return COLOR_SCHEMES.map((scheme) => {
     const asset = Asset.fromModule(SCENES[theme][scheme]);
     return {
       key: scheme,

@@ -90,6 +90,10 @@ export function addWish(
   return openingMinor === 0 ? nextData : addOpeningDeposit(nextData, wishId, openingMinor, context);
 }
 
+export function isCurrencyLocked({ deposits }: AppData, wishId: string): boolean {
+  return deposits.some((deposit) => deposit.wishId === wishId);
+}
+
 export function editWish(
   data: AppData,
   wishId: string,
@@ -99,7 +103,7 @@ export function editWish(
   const previousWish = requireRecord(data.wishes, wishId);
   assertValidInput(data, input, context.now, previousWish);
   const isCurrencyChanged = input.currency !== previousWish.currency;
-  if (isCurrencyChanged && data.deposits.some((deposit) => deposit.wishId === wishId)) {
+  if (isCurrencyChanged && isCurrencyLocked(data, wishId)) {
     throw new RuleViolationError(
       'currencyLocked',
       `Wish "${wishId}" has deposits in ${previousWish.currency}`,

@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 import type { Wish } from '@/domain/model';
 import { calculatePercent } from '@/domain/money/progress';
 import type { ReminderStatus } from '@/features/reminders/hooks/useReminderStatus';
-import { formatRemaining } from '@/i18n/formatProgress';
+import { formatRemaining } from '@/i18n/formatRemaining';
 import type { Localizer } from '@/i18n/localizer';
 
 interface CardContent {

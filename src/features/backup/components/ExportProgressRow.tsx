@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ExportFormat } from '@/device/interfaces/SharingService';
 import { useLocalizer } from '@/i18n/LocalizerContext';
-import { SPACING } from '@/theme/metrics';
+import { ROW_HEIGHT, SPACING } from '@/theme/metrics';
 
 import { FORMAT_ICONS } from './formatIcons';
 
@@ -28,7 +28,7 @@ export function ExportProgressRow({
   const { t } = useLocalizer();
   return (
     <View style={styles.row}>
-      <IconTile icon={FORMAT_ICONS[format]} />
+      <TintedIcon icon={FORMAT_ICONS[format]} />
       <View style={styles.progress}>
         <Text variant="caption" color="textSecondary">
           {t('backup.export.running')}
@@ -43,7 +43,7 @@ export function ExportProgressRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   progress: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
   cancel: { alignItems: 'flex-end', justifyContent: 'center' },
 });

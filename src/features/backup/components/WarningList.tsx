@@ -1,15 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import List from 'lucide-react-native/icons/list';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
-import { GroupedCell } from '@/components/ui/GroupedCell';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { ModalSheet } from '@/components/ui/ModalSheet';
+import { ListSheet } from '@/components/ui/ListSheet';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useLocalizer } from '@/i18n/LocalizerContext';
-import { SPACING } from '@/theme/metrics';
 
 const INLINE_WARNING_COUNT = 3;
 
@@ -48,26 +45,15 @@ export function WarningList<Warning>({
         )}
       </ListGroup>
       {isSheetOpen && (
-        <ModalSheet isList title={title} onClose={() => setIsSheetOpen(false)}>
-          <FlatList
-            tabIndex={0}
-            data={warnings}
-            keyExtractor={(_warning, index) => String(index)}
-            initialNumToRender={14}
-            windowSize={5}
-            contentContainerStyle={styles.list}
-            renderItem={({ item: warning, index }) => (
-              <GroupedCell isFirst={index === 0} isLast={index === warnings.length - 1}>
-                <ListRow icon={icon} tone="warning" {...describeWarning(warning)} />
-              </GroupedCell>
-            )}
-          />
-        </ModalSheet>
+        <ListSheet
+          title={title}
+          items={warnings}
+          renderRow={(warning) => (
+            <ListRow icon={icon} tone="warning" {...describeWarning(warning)} />
+          )}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-});

@@ -8,7 +8,7 @@ import {
   summarizeReplacement,
 } from '@/domain/backup/importChanges';
 import type { ParsedImport } from '@/domain/backup/importResult';
-import type { RuleCode } from '@/domain/change';
+import type { CommitErrorCode } from '@/domain/change';
 import type { AppData } from '@/domain/model';
 import { createImagePath } from '@/features/images/services/imagePaths';
 import type { Runtime } from '@/features/startup/services/createRuntime';
@@ -20,8 +20,7 @@ import type { ImportContent } from './readImport';
 
 export type ImportMode = 'merge' | 'replace';
 
-export type ApplyErrorCode =
-  RuleCode | 'saveFailed' | 'photosFailed' | 'backupFailed' | 'dataChanged';
+export type ApplyErrorCode = CommitErrorCode | 'photosFailed' | 'backupFailed' | 'dataChanged';
 
 type ApplyResult = { isSaved: true } | { isSaved: false; errorCode: ApplyErrorCode };
 

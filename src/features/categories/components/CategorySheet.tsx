@@ -40,6 +40,7 @@ export function CategorySheet({ category, onCreate, onClose }: CategorySheetProp
     control,
     handleSubmit,
     setError,
+    setFocus,
     formState: { isDirty },
   } = useForm({
     resolver: zodResolver(z.object({ name: nameSchema })),
@@ -79,6 +80,7 @@ export function CategorySheet({ category, onCreate, onClose }: CategorySheetProp
   return (
     <ModalSheet
       title={t(category ? 'categories.edit' : 'categories.add')}
+      onShow={() => setFocus('name')}
       onClose={requestClose}
       hasUnsavedInput={isDirty}
       headerAction={
@@ -98,7 +100,6 @@ export function CategorySheet({ category, onCreate, onClose }: CategorySheetProp
         name="name"
         label={t('categories.name')}
         characterLimit={MAX_CATEGORY_NAME_LENGTH}
-        autoFocus
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />

@@ -8,16 +8,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { CharacterCounter } from '@/components/ui/CharacterCounter';
 import { FieldError } from '@/components/ui/FieldError';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { TextInput } from '@/components/ui/TextInput';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { parseLocalDate, toLocalDate } from '@/domain/dates/localDate';
 import type { DepositInput } from '@/domain/deposits/depositChanges';
 import { MAX_DEPOSIT_NOTE_LENGTH } from '@/domain/limits';
 import { DateRow } from '@/features/forms/components/DateRow';
 import { useNow } from '@/features/startup/hooks/useNow';
 import { useLocalizer } from '@/i18n/LocalizerContext';
-import { SPACING } from '@/theme/metrics';
+import { ROW_HEIGHT, SPACING } from '@/theme/metrics';
 
 import type { DepositFormValues } from '../schemas/depositSchema';
 
@@ -48,7 +48,7 @@ export function DepositDetailFields({
           onChange={(pickedDate) => date.onChange(toLocalDate(pickedDate))}
         />
         <View style={styles.noteRow}>
-          <IconTile icon={PencilLine} />
+          <TintedIcon icon={PencilLine} />
           <TextInput
             label={t('deposit.note')}
             placeholder={t('deposit.note')}
@@ -66,6 +66,6 @@ export function DepositDetailFields({
 }
 
 const styles = StyleSheet.create({
-  noteRow: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  noteRow: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   noteInput: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { EmphasizedText } from '@/components/ui/EmphasizedText';
 import type { Wish } from '@/domain/model';
 import { calculatePercent } from '@/domain/money/progress';
-import { formatRemaining } from '@/i18n/formatProgress';
+import { formatRemaining } from '@/i18n/formatRemaining';
 import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Deposit } from '@/domain/model';
 import { buildData, buildDeposit, buildWish } from '@test/builders';
@@ -125,6 +126,16 @@ describe('opening the sheet from a link', () => {
 
   it('has the list beneath the detail', async () => {
     const { getPathname } = await openNewDeposit();
+    await pressControl('Close');
+    await pressControl('Back');
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('replaces the open sheet of another wish', async () => {
+    const data = buildData({ wishes: [buildWish(), buildWish({ id: 'bike', title: 'Bike' })] });
+    const { getPathname } = await renderApp({ data, url: '/wish/wish-1/deposit' });
+    act(() => router.navigate('/wish/bike/deposit'));
     await pressControl('Close');
     await pressControl('Back');
 

@@ -8,7 +8,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { getSavedMinor } from '@/domain/deposits/savedTotals';
 import type { Wish } from '@/domain/model';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
-import { formatRemaining } from '@/i18n/formatProgress';
+import { formatRemaining } from '@/i18n/formatRemaining';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 
 interface DestinationFieldProps {

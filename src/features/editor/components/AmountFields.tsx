@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Wish } from '@/domain/model';
+import { isCurrencyLocked } from '@/domain/wishes/wishChanges';
 import { CurrencySheet } from '@/features/forms/components/CurrencySheet';
 import { FormTextField } from '@/features/forms/components/FormTextField';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
@@ -33,8 +34,7 @@ export function AmountFields({
   const { field: currency } = useController({ control, name: 'currency' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isLocked = useAppData(
-    (data) =>
-      editedWish !== undefined && data.deposits.some((deposit) => deposit.wishId === editedWish.id),
+    (data) => editedWish?.currency === currency.value && isCurrencyLocked(data, editedWish.id),
   );
   const amountProps = { control, inputMode: 'decimal', placeholder: t('editor.optional') } as const;
 

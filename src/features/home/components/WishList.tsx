@@ -9,8 +9,8 @@ import { useServices } from '@/features/startup/hooks/useRuntime';
 
 import { EmptyHome } from './EmptyHome';
 import { HiddenMatchesBanner } from './HiddenMatchesBanner';
-import { HomeHeader } from './HomeHeader';
 import { type HomeItem, HomeRow } from './HomeRow';
+import { WishListHeader } from './WishListHeader';
 import { useWishList } from '../hooks/useWishList';
 
 /** wishes has its pinned wishes first. Without any, the list needs no headings. */
@@ -53,7 +53,7 @@ export const WishList = memo(function WishList({ query }: { query: WishQuery }):
       isReorderEnabled={query.sortOrder === 'manual' && hasResults}
       onMove={(move) => commitChange((data) => moveWish(data, move))}
       onDragEvent={haptics.playHaptic}
-      ListHeaderComponent={<HomeHeader hasResults={hasResults} />}
+      ListHeaderComponent={<WishListHeader hasResults={hasResults} />}
       ListEmptyComponent={<EmptyHome hiddenMatchCount={hiddenMatchCount} />}
       ListFooterComponent={
         hasResults && hiddenMatchCount > 0 ? <HiddenMatchesBanner count={hiddenMatchCount} /> : null

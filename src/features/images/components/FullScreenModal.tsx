@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -26,10 +27,13 @@ export function FullScreenModal({
 }: FullScreenModalProps): ReactElement {
   const { t } = useLocalizer();
   const { colors } = useTheme();
+  // A link can open another screen, which the modal would cover.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const backgroundColor = hasMedia ? OVERLAY_COLORS.background : colors.background;
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

@@ -1,5 +1,5 @@
 import { useShowToast } from '@/components/toast/ToastProvider';
-import type { Change, RuleCode } from '@/domain/change';
+import type { Change, CommitErrorCode } from '@/domain/change';
 import { formatError } from '@/i18n/formatError';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { isStoreReadOnly } from '@/store/createAppStore';
@@ -7,7 +7,7 @@ import { isStoreReadOnly } from '@/store/createAppStore';
 import { useRuntime } from './useRuntime';
 
 /** Returns a function that shows, in a toast, why a change was not saved. */
-export function useShowCommitError(): (errorCode: RuleCode | 'saveFailed') => void {
+export function useShowCommitError(): (errorCode: CommitErrorCode) => void {
   const { store } = useRuntime();
   const localizer = useLocalizer();
   const showToast = useShowToast();

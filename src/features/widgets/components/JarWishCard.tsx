@@ -11,7 +11,7 @@ import { calculatePercent } from '@/domain/money/progress';
 import { selectJarWish } from '@/domain/snapshot/selectJarWish';
 import { sortInHomeOrder } from '@/domain/wishes/sortWishes';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
-import { formatRemaining } from '@/i18n/formatProgress';
+import { formatRemaining } from '@/i18n/formatRemaining';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { SPACING } from '@/theme/metrics';
 

@@ -6,7 +6,7 @@ import type { Wish } from '@/domain/model';
 import { sortInHomeOrder } from '@/domain/wishes/sortWishes';
 import { useUpdateSettings } from '@/features/settings/hooks/useUpdateSettings';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
-import { formatRemaining } from '@/i18n/formatProgress';
+import { formatRemaining } from '@/i18n/formatRemaining';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 
 interface JarWishSheetProps {

@@ -12,7 +12,7 @@ import type { Wish } from '@/domain/model';
 import { calculatePercent } from '@/domain/money/progress';
 import { REMINDER_ICONS, useReminderStatus } from '@/features/reminders/hooks/useReminderStatus';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
-import { formatRemaining } from '@/i18n/formatProgress';
+import { formatRemaining } from '@/i18n/formatRemaining';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { getRaisedStyle } from '@/theme/elevation';
 import { CARD_ROW_MARGINS, RADII, SPACING } from '@/theme/metrics';

@@ -13,7 +13,7 @@ import { SPACING } from '@/theme/metrics';
 import { FilterChips } from './FilterChips';
 import { SearchField } from './SearchField';
 
-export const HomeHeader = memo(function HomeHeader({
+export const WishListHeader = memo(function WishListHeader({
   hasResults,
 }: {
   hasResults: boolean;

@@ -8,12 +8,12 @@ import { useTheme } from '@/theme/ThemeContext';
 
 import { Icon } from './Icon';
 
-interface IconTileProps {
+interface TintedIconProps {
   icon: LucideIcon;
   tone?: Tone;
 }
 
-export function IconTile({ icon, tone = 'accent' }: IconTileProps): ReactElement {
+export function TintedIcon({ icon, tone = 'accent' }: TintedIconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
