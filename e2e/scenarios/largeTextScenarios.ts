@@ -14,17 +14,19 @@ function createLargeTextScenario(path: string): Scenario {
   return async (page) => {
     await openSampleRoute(page, path);
     await waitForPaint(page);
-    await page.locator('[dir=auto]').evaluateAll((elements: HTMLElement[], scales) => {
-      // A fitted amount has an inline size, and on a phone it fits itself to the scale too.
-      for (const element of elements.filter(
-        ({ style }) => parseFloat(style.fontSize || '0') <= 16,
-      )) {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        const scale = scales[fontSize] ?? 1;
-        element.style.fontSize = `calc(${fontSize} * ${scale})`;
-        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-      }
-    }, SCALES_BY_FONT_SIZE);
+    await page
+      .locator('[dir=auto], [dir=auto] > span')
+      .evaluateAll((elements: HTMLElement[], scales) => {
+        // A fitted amount has an inline size, and on a phone it fits itself to the scale too.
+        for (const element of elements.filter(
+          ({ style }) => parseFloat(style.fontSize || '0') <= 16,
+        )) {
+          const { fontSize, lineHeight } = getComputedStyle(element);
+          const scale = scales[fontSize] ?? 1;
+          element.style.fontSize = `calc(${fontSize} * ${scale})`;
+          element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+        }
+      }, SCALES_BY_FONT_SIZE);
   };
 }
 

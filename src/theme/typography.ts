@@ -5,6 +5,7 @@ export const TEXT_STYLES = {
   figure: { fontSize: 34, lineHeight: 41, fontWeight: '700', letterSpacing: -0.8 },
   screenTitle: { fontSize: 32, lineHeight: 40, fontWeight: '700', letterSpacing: -0.7 },
   heading: { fontSize: 21, lineHeight: 27, fontWeight: '700', letterSpacing: -0.4 },
+  navigation: { fontSize: 17, lineHeight: 22, fontWeight: '600', letterSpacing: -0.4 },
   headline: { fontSize: 16, lineHeight: 21, fontWeight: '600', letterSpacing: -0.2 },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400', letterSpacing: -0.2 },
   control: { fontSize: 14, lineHeight: 18, fontWeight: '500', letterSpacing: -0.1 },
@@ -15,7 +16,8 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Body text may double with the system text size. Large type and tab labels grow less. */
+/** Body text may double with the system text size. Large type and the text of bars grow less. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return variant === 'tabLabel' || TEXT_STYLES[variant].fontSize > 30 ? 1.25 : 2;
+  const isInBar = variant === 'tabLabel' || variant === 'navigation';
+  return isInBar || TEXT_STYLES[variant].fontSize > 30 ? 1.25 : 2;
 }

@@ -41,7 +41,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', flexShrink: 1 },
+  target: { justifyContent: 'center', flexShrink: 1, paddingVertical: SPACING.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ export function NavigationBar({ title, leading, trailing }: NavigationBarProps):
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
       <View style={styles.side}>{leading}</View>
-      <Text role="heading" variant="headline" style={styles.title}>
+      <Text role="heading" variant="navigation" style={styles.title}>
         {title}
       </Text>
       <View style={trailing ? [styles.side, styles.trailing] : styles.spacer}>{trailing}</View>

@@ -11,12 +11,18 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  variant?: 'body' | 'navigation';
 }
 
-export function TextButton({ label, onPress, tone = 'accent' }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  tone = 'accent',
+  variant,
+}: TextButtonProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
-      <Text color={tone} style={styles.label}>
+      <Text variant={variant} color={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -22,7 +22,9 @@ export function ImportLayout({ children, footer }: ImportLayoutProps): ReactElem
     <Screen footer={footer && <BottomBar>{footer}</BottomBar>}>
       <NavigationBar
         title={t('backup.import.title')}
-        leading={<TextButton label={t('common.cancel')} onPress={closeScreen} />}
+        leading={
+          <TextButton variant="navigation" label={t('common.cancel')} onPress={closeScreen} />
+        }
       />
       <ScrollContent>{children}</ScrollContent>
     </Screen>

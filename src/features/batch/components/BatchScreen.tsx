@@ -36,9 +36,10 @@ export function BatchScreen(): ReactElement {
     <Screen footer={<BatchBar wishIds={listedSelectedIds} />}>
       <NavigationBar
         title={t('batch.selectedCount', { count: listedSelectedIds.length })}
-        leading={<TextButton label={t('common.done')} onPress={closeScreen} />}
+        leading={<TextButton variant="navigation" label={t('common.done')} onPress={closeScreen} />}
         trailing={
           <TextButton
+            variant="navigation"
             label={t(isAllSelected ? 'batch.deselectAll' : 'batch.selectAll')}
             onPress={() => setSelectedIds(new Set(isAllSelected ? [] : wishIds))}
           />

@@ -56,6 +56,7 @@ export const DepositRow = memo(function DepositRow({
           {`${isIncoming ? '+' : '−'}${formatMoney(Math.abs(deposit.amountMinor), currency)}`}
         </Text>
       }
+      trailing={null}
       accessibilityHint={t('deposit.edit')}
       onPress={() =>
         router.navigate({

@@ -60,7 +60,9 @@ export function WishEditor({ initialValues, editedWish }: WishEditorProps): Reac
     >
       <NavigationBar
         title={t(editedWish ? 'wish.edit' : 'editor.newWish')}
-        leading={<TextButton label={t('common.cancel')} onPress={closeScreen} />}
+        leading={
+          <TextButton variant="navigation" label={t('common.cancel')} onPress={closeScreen} />
+        }
       />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}

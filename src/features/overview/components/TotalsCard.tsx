@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AnimatedJar } from '@/components/brand/AnimatedJar';
 import { Card } from '@/components/ui/Card';
@@ -23,8 +23,10 @@ interface TotalsCardProps {
 
 export function TotalsCard({ totals, currency }: TotalsCardProps): ReactElement {
   const { t, formatMoney, formatPercent } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const percent = formatPercent(totals.percent);
-  const isStacked = formatMoney(totals.targetMinor, currency).length > MAX_COLUMN_LENGTH;
+  const isStacked =
+    formatMoney(totals.targetMinor, currency).length * fontScale > MAX_COLUMN_LENGTH;
 
   function renderTotal(label: string, amountMinor: number, variant: TextVariant): ReactElement {
     const value = formatMoney(amountMinor, currency);

@@ -103,6 +103,6 @@ const useStyles = createStyleHook((theme) => ({
   },
   texts: { flex: 1, gap: SPACING.xxs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   savedAmount: { marginTop: SPACING.xs, fontWeight: '500' },
 }));
