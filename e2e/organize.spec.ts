@@ -30,6 +30,19 @@ test('acceptance 8: a wish dragged to the top stays there after a restart', asyn
   await expect.poll(() => listRowTitles(page)).toEqual(['Tent', 'Camera', 'Bike']);
 });
 
+test('a drop with a mouse does not open the wish', async ({ page }) => {
+  await openAppWithData(page, { wishes: THREE_WISHES });
+  const { x, y } = await getCenter(getCard(page, 'Camera'));
+  await getCard(page, 'Bike').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('drag-overlay')).toBeVisible();
+  await page.mouse.move(x, y, { steps: 8 });
+  await page.mouse.up();
+  await page.clock.runFor(1_000);
+
+  await expect.poll(() => listRowTitles(page)).toEqual(['Bike', 'Camera', 'Tent']);
+});
+
 test('a neighbor moves aside for the dragged wish', async ({ page }) => {
   await openAppWithData(page, { wishes: THREE_WISHES });
   const secondY = (await getCenter(getCard(page, 'Bike'))).y;

@@ -7,10 +7,10 @@ import type { ReactElement } from 'react';
 import { waitUntilLoaded } from '../waitUntilLoaded';
 import { createDevControls } from './createDevControls';
 import { DEV_CONTROLS_EVENT } from './DevControls';
+import { isolateDragGesture } from './isolateDragGesture';
 import { ConfirmationDialog } from './overlays/ConfirmationDialog';
 import { NotificationBanner } from './overlays/NotificationBanner';
 import { SystemBars } from './overlays/SystemBars';
-import { preventScrollDuringDrag } from './preventScrollDuringDrag';
 import { createBrowserServices } from './services/createBrowserServices';
 import { openSimulatedDevice } from './simulatedDevice';
 
@@ -40,7 +40,7 @@ export async function startPhoneApp(): Promise<void> {
   }
 
   syncDocumentLanguage(runtime);
-  preventScrollDuringDrag();
+  isolateDragGesture();
   registerRootComponent(PhoneScreen);
 
   await waitUntilLoaded(runtime.store);

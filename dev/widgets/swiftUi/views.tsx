@@ -60,7 +60,14 @@ export const VIEWS = {
   Link: (props: StackProps & { destination: string }): View => ({
     layOut(proposal, environment) {
       const box = createOverlayStack(props).layOut(proposal, environment);
-      return { ...box, renderContent: () => <a href={props.destination}>{box.renderContent()}</a> };
+      return {
+        ...box,
+        renderContent: () => (
+          <a href={props.destination} aria-label={props.destination}>
+            {box.renderContent()}
+          </a>
+        ),
+      };
     },
   }),
   ProgressView: ({ value }: { value: number }): View => ({
