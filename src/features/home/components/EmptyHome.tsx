@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { RestoreBackupButton } from '@/features/backup/components/RestoreBackupButton';
 import { LoadErrorNotice } from '@/features/startup/components/LoadErrorNotice';
 import { useAppData, useLoadErrorCode } from '@/features/startup/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 
 import { NO_FILTERS, useWishQuery } from './WishQueryProvider';
 
-import { RestoreBackupButton } from '@/features/backup/components/RestoreBackupButton';
 
 /** Says why the list has no rows: a failed load, no wishes, or no matches. */
 export function EmptyHome({ hiddenMatchCount }: { hiddenMatchCount: number }): ReactElement {

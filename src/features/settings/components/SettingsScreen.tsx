@@ -11,6 +11,7 @@ import { ScrollingTab } from '@/components/ui/ScrollingTab';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { APPEARANCES } from '@/domain/settings';
+import { BackupSection } from '@/features/backup/components/BackupSection';
 import { useAppData } from '@/features/startup/hooks/useRuntime';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { SPACING } from '@/theme/metrics';
@@ -22,7 +23,6 @@ import { GeneralSection } from './GeneralSection';
 import { ThemePicker } from './ThemePicker';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
 
-import { BackupSection } from '@/features/backup/components/BackupSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLocalizer();
