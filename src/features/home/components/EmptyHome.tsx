@@ -12,7 +12,6 @@ import { useLocalizer } from '@/i18n/LocalizerContext';
 
 import { NO_FILTERS, useWishQuery } from './WishQueryProvider';
 
-
 /** Says why the list has no rows: a failed load, no wishes, or no matches. */
 export function EmptyHome({ hiddenMatchCount }: { hiddenMatchCount: number }): ReactElement {
   const { t } = useLocalizer();

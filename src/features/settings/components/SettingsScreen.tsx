@@ -23,7 +23,6 @@ import { GeneralSection } from './GeneralSection';
 import { ThemePicker } from './ThemePicker';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
 
-
 export function SettingsScreen(): ReactElement {
   const { t } = useLocalizer();
   const insets = useSafeAreaInsets();
