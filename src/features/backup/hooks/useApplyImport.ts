@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useShowToast } from '@/components/toast/ToastProvider';
 import { DEFAULT_WISH_QUERY } from '@/domain/wishes/deriveWishList';
+import { useConfirmation } from '@/features/forms/hooks/useConfirmation';
 import { useExclusiveAction } from '@/features/forms/hooks/useExclusiveAction';
 import { useWishQuery } from '@/features/home/components/WishQueryProvider';
 import { useRuntime } from '@/features/startup/hooks/useRuntime';
@@ -36,6 +37,7 @@ export function useApplyImport(content: ImportContent): ImportTask {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { updateQuery } = useWishQuery();
+  const { confirmDeletion } = useConfirmation();
   const showToast = useShowToast();
   const { percent, runTask } = useProgressTask();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -47,13 +49,11 @@ export function useApplyImport(content: ImportContent): ImportTask {
       deposits: t('backup.import.depositCount', { count: counts.depositCount }),
       photos: t('backup.import.photoCount', { count: counts.photoCount }),
     });
-    return services.dialogs.requestConfirmation({
-      title: t('backup.import.confirmReplace'),
-      message: counts.wishCount > 0 ? warning : t('backup.import.replaceWarningWithoutWishes'),
-      confirmLabel: t('backup.import.modes.replace'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: true,
-    });
+    return confirmDeletion(
+      t('backup.import.confirmReplace'),
+      counts.wishCount > 0 ? warning : t('backup.import.replaceWarningWithoutWishes'),
+      t('backup.import.modes.replace'),
+    );
   }
 
   function reportSuccess(importedWishCount: number): void {

@@ -3,7 +3,7 @@ import { useLocalizer } from '@/i18n/LocalizerContext';
 
 interface Confirmations {
   confirmChange: (title: string, confirmLabel: string) => Promise<boolean>;
-  confirmDeletion: (title: string, message?: string) => Promise<boolean>;
+  confirmDeletion: (title: string, message?: string, confirmLabel?: string) => Promise<boolean>;
   confirmDiscard: () => Promise<boolean>;
 }
 
@@ -14,11 +14,11 @@ export function useConfirmation(): Confirmations {
   return {
     confirmChange: (title, confirmLabel) =>
       dialogs.requestConfirmation({ title, confirmLabel, cancelLabel }),
-    confirmDeletion: (title, message) =>
+    confirmDeletion: (title, message, confirmLabel = t('common.delete')) =>
       dialogs.requestConfirmation({
         title,
         message,
-        confirmLabel: t('common.delete'),
+        confirmLabel,
         cancelLabel,
         isDestructive: true,
       }),
